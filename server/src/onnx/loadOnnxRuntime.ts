@@ -1,0 +1,28 @@
+import type * as OnnxRuntime from 'onnxruntime-node';
+
+export type { InferenceSession, Tensor } from 'onnxruntime-node';
+
+/**
+ * Loads onnxruntime-node with its telemetry disabled. The native library reads
+ * `ORT_DISABLE_TELEMETRY` when it loads, so no other module may import the package.
+ */
+export async function loadOnnxRuntime(): Promise<typeof OnnxRuntime> {
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  return import('onnxruntime-node');
+}
+
+/**
+ * Creates a session from a file path or serialised model. It computes on the calling thread only,
+ * because the worker pool provides the parallelism.
+ */
+export async function createOnnxSession(
+  model: string | Uint8Array,
+  options: OnnxRuntime.InferenceSession.SessionOptions = {},
+): Promise<OnnxRuntime.InferenceSession> {
+  const { InferenceSession } = await loadOnnxRuntime();
+  const sessionOptions = { intraOpNumThreads: 1, interOpNumThreads: 1, ...options };
+  // The two overloads of `create` do not accept the union type.
+  return typeof model === 'string'
+    ? InferenceSession.create(model, sessionOptions)
+    : InferenceSession.create(model, sessionOptions);
+}
