@@ -1,0 +1,81 @@
+import { sql, type Migration } from 'kysely';
+
+// Offers are separate from products, so that retailers' data does not become part of a database
+// derived from Open Food Facts. They refer to products by GTIN only.
+export const catalogueMigration: Migration = {
+  async up(database) {
+    await sql`
+      CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+      CREATE TABLE images (
+        id text COLLATE "C" PRIMARY KEY,
+        content_type text NOT NULL,
+        bytes bytea NOT NULL
+      );
+      ALTER TABLE images ALTER bytes SET STORAGE EXTERNAL;
+
+      CREATE TABLE products (
+        id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+        gtin text COLLATE "C" UNIQUE CHECK (length(gtin) = 14),
+        reference_key text COLLATE "C",
+        name text NOT NULL,
+        brand text,
+        folded_name text COLLATE "C" NOT NULL,
+        folded_brand text COLLATE "C",
+        search_vector tsvector NOT NULL GENERATED ALWAYS AS (
+          array_to_tsvector(
+            array_remove(string_to_array(folded_name || ' ' || coalesce(folded_brand, ''), ' '), '')
+          )
+        ) STORED,
+        serving_quantity double precision CHECK (serving_quantity > 0),
+        serving_unit text CHECK (serving_unit IN ('g', 'ml')),
+        energy_kcal double precision,
+        fat_g double precision,
+        carbohydrate_g double precision,
+        protein_g double precision,
+        sugar_g double precision,
+        sodium_mg double precision,
+        image_id text COLLATE "C" REFERENCES images,
+        data_sources text[] NOT NULL DEFAULT '{}',
+        CHECK (gtin IS NOT NULL OR reference_key IS NOT NULL)
+      );
+      CREATE UNIQUE INDEX products_reference_key ON products (reference_key)
+        WHERE reference_key IS NOT NULL;
+      CREATE INDEX products_image_id ON products (image_id) WHERE image_id IS NOT NULL;
+      CREATE INDEX products_folded_name ON products (folded_name);
+      CREATE INDEX products_search_vector ON products USING gin (search_vector);
+
+      CREATE TABLE retailers (
+        id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+        name text NOT NULL,
+        folded_name text NOT NULL UNIQUE,
+        refreshed_at timestamptz NOT NULL
+      );
+
+      CREATE TABLE offers (
+        retailer_id integer NOT NULL REFERENCES retailers ON DELETE CASCADE,
+        sku text COLLATE "C" NOT NULL,
+        gtin text COLLATE "C",
+        title text NOT NULL,
+        price_minor bigint NOT NULL CHECK (price_minor > 0),
+        sale_price_minor bigint CHECK (sale_price_minor > 0),
+        sale_starts_at timestamptz,
+        sale_ends_at timestamptz,
+        shipping_minor bigint CHECK (shipping_minor >= 0),
+        currency text NOT NULL,
+        url text NOT NULL,
+        in_stock boolean NOT NULL,
+        search_vector tsvector NOT NULL,
+        PRIMARY KEY (retailer_id, sku)
+      );
+      CREATE INDEX offers_gtin ON offers (gtin) WHERE gtin IS NOT NULL;
+      CREATE INDEX offers_search_vector ON offers USING gin (search_vector);
+
+      CREATE TABLE offer_terms (
+        term text COLLATE "C" PRIMARY KEY,
+        offer_count integer NOT NULL
+      );
+      CREATE INDEX offer_terms_trigrams ON offer_terms USING gin (term gin_trgm_ops);
+    `.execute(database);
+  },
+};
