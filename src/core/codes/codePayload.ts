@@ -119,7 +119,8 @@ export interface EventPayload {
 export interface OtpPayload {
   payloadType: 'other';
   subtype: 'otp';
-  secret: string;
+  /** Null in a redacted code. */
+  secret: string | null;
   issuer: string | null;
   account: string | null;
   /** An export of several accounts from an authenticator app; `secret` is the encoded export. */
@@ -129,7 +130,8 @@ export interface OtpPayload {
 export interface PasskeyPayload {
   payloadType: 'other';
   subtype: 'passkey';
-  secret: string;
+  /** Null in a redacted code. */
+  secret: string | null;
 }
 
 export type OtherPayload =
