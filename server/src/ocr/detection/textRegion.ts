@@ -1,0 +1,21 @@
+import { measureAngle, measureDistance, type Point } from '../geometry';
+
+/** One line of text in an image, in pixels. It may be slanted or curved. */
+export interface TextRegion {
+  /** At least two points, evenly spaced, from the start of the line to its end. */
+  centreLine: Point[];
+  height: number;
+}
+
+export function measureRegionLength({ centreLine }: TextRegion): number {
+  return measureDistance(centreLine[0]!, centreLine.at(-1)!);
+}
+
+export function measureRegionAngle({ centreLine }: TextRegion): number {
+  return measureAngle(centreLine[0]!, centreLine.at(-1)!);
+}
+
+/** Returns the same region, to be read upside down. */
+export function reverseRegion(region: TextRegion): TextRegion {
+  return { ...region, centreLine: region.centreLine.toReversed() };
+}
