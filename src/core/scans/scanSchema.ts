@@ -95,7 +95,9 @@ const textScanSchema = z.object({
   sourceLang: z.string().nullable(),
   isSourceLangManual: z.boolean(),
   truncated: z.boolean(),
-  pages: z.array(z.object({ imagePath: filePathSchema, isRecognised: z.boolean() })),
+  pages: z.array(
+    z.object({ imagePath: filePathSchema, status: z.enum(['pending', 'recognised', 'empty']) }),
+  ),
   translation: translationSchema.nullable(),
   pdfPath: filePathSchema.nullable(),
 });

@@ -1,0 +1,93 @@
+import Fuse from 'fuse.js';
+
+import type { ScanSummary } from '../scans/scanSummary';
+
+const BATCH_SIZE = 50;
+/** Half a frame at 60 Hz. */
+const TIME_SLICE_MS = 8;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+/** Fuse splits a longer pattern and accepts a match of any part. */
+const MAX_FUZZY_TERM_LENGTH = 32;
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+
+function normaliseText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036fßæœøłđıς]/g, (character) => LETTER_REPLACEMENTS[character] ?? '');
+}
+
+const normalisedTitles = new WeakMap<ScanSummary, string>();
+
+function getNormalisedTitle(summary: ScanSummary): string {
+  let title = normalisedTitles.get(summary);
+  if (title === undefined) {
+    title = normaliseText(summary.title);
+    normalisedTitles.set(summary, title);
+  }
+  return title;
+}
+
+/** A term with a digit matches exactly, because a similar barcode or date is a different one. */
+function getMaxEditCount(term: string): number {
+  if (/\d/.test(term) || term.length > MAX_FUZZY_TERM_LENGTH) return 0;
+  if (term.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
+  return term.length >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
+}
+
+function createTermMatcher(term: string): (title: string) => boolean {
+  const maxEditCount = getMaxEditCount(term);
+  if (maxEditCount === 0) return (title) => title.includes(term);
+
+  // N edits leave at least one of N + 1 parts intact, so a title with no part skips Fuse.
+  const partLength = term.length / (maxEditCount + 1);
+  const parts = Array.from({ length: maxEditCount + 1 }, (_, index) =>
+    term.slice(Math.round(index * partLength), Math.round((index + 1) * partLength)),
+  );
+  const options = {
+    threshold: maxEditCount / term.length,
+    ignoreLocation: true,
+    isCaseSensitive: true,
+  };
+  return (title) =>
+    title.includes(term) ||
+    (parts.some((part) => title.includes(part)) && Fuse.match(term, title, options).isMatch);
+}
+
+/**
+ * Returns the summaries whose title matches every word of `query`, in their given order. Case,
+ * accents and small spelling errors are ignored. Rejects if `signal` is aborted.
+ */
+export async function searchSummaries(
+  summaries: readonly ScanSummary[],
+  query: string,
+  signal: AbortSignal,
+): Promise<ScanSummary[]> {
+  const termMatchers = (normaliseText(query).match(/\S+/g) ?? []).map(createTermMatcher);
+  const matches: ScanSummary[] = [];
+  let sliceStartTime = Date.now();
+  for (let start = 0; start < summaries.length; start += BATCH_SIZE) {
+    if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartTime = Date.now();
+    }
+    if (signal.aborted) throw new Error('The search was aborted.');
+    for (const summary of summaries.slice(start, start + BATCH_SIZE)) {
+      const title = getNormalisedTitle(summary);
+      if (termMatchers.every((matchTerm) => matchTerm(title))) matches.push(summary);
+    }
+  }
+  return matches;
+}
