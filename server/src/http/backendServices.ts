@@ -43,3 +43,17 @@ export interface CoinCounter {
     signal: AbortSignal,
   ): Promise<CoinResult>;
 }
+
+export interface HealthStatus {
+  database: boolean;
+  engines: boolean;
+}
+
+export interface BackendServices {
+  catalogue: Catalogue;
+  textRecogniser: TextRecogniser;
+  translator: Translator;
+  visualSearch: VisualSearch;
+  coinCounter: CoinCounter;
+  checkHealth(): Promise<HealthStatus>;
+}

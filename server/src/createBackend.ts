@@ -1,0 +1,68 @@
+import type { OpenAPIHono } from '@hono/zod-openapi';
+import type { Logger } from 'pino';
+
+import { createCatalogue } from './catalogue/createCatalogue';
+import { createCoinCounter } from './coins/createCoinCounter';
+import type { ServerConfig } from './config';
+import { connectDatabase } from './database/connectDatabase';
+import type { BackendServices } from './http/backendServices';
+import { createHttpApp } from './http/createHttpApp';
+import { createTextRecogniser } from './ocr/createTextRecogniser';
+import { createTranslator } from './translation/createTranslator';
+import { createVisualSearch } from './visual/createVisualSearch';
+import { createProcessPool } from './workers/createProcessPool';
+
+const TASK_MODULE_URLS = [
+  './ocr/ocrTask.ts',
+  './translation/translationTask.ts',
+  './visual/visualTask.ts',
+  './coins/coinsTask.ts',
+].map((path) => new URL(path, import.meta.url).href);
+
+export interface Backend {
+  app: OpenAPIHono;
+  close(): Promise<void>;
+}
+
+/** Wires the HTTP application to PostgreSQL and the engines, without waiting for warm-up. */
+export async function createBackend(config: ServerConfig, logger: Logger): Promise<Backend> {
+  const { databaseUrl, modelDirectory, offerMaxAgeDays, workerCount } = config;
+  const database = connectDatabase(databaseUrl);
+  const catalogue = createCatalogue({ database, offerMaxAgeDays });
+  const probeDatabase = (): Promise<unknown> => catalogue.findProduct('00000000');
+  await probeDatabase();
+  const moduleUrls = config.warmUpWorkers ? TASK_MODULE_URLS : [];
+  const pool = createProcessPool({
+    workerCount,
+    warmUpPlan: { moduleUrls, modelDirectory },
+    logger,
+  });
+  const [translator, visualSearch] = await Promise.all([
+    createTranslator({ pool, modelDirectory, logger }),
+    createVisualSearch({ pool, database, modelDirectory, logger }),
+  ]);
+
+  const services: BackendServices = {
+    catalogue,
+    textRecogniser: createTextRecogniser({ pool }),
+    translator,
+    visualSearch,
+    coinCounter: createCoinCounter({ pool }),
+    checkHealth: async () => ({
+      database: await probeDatabase().then(
+        () => true,
+        () => false,
+      ),
+      engines: pool.isReady(),
+    }),
+  };
+
+  const { rateLimitPerMinute, trustedProxies } = config;
+  return {
+    app: createHttpApp({ services, logger, rateLimitPerMinute, trustedProxies }),
+    async close() {
+      await visualSearch.close();
+      await Promise.all([pool.close(), database.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+
+import type { Logger } from 'pino';
+import { Tinypool } from 'tinypool';
+
+import { RequestError } from '../requestError';
+import { TaskCancellation } from './taskCancellation';
+import type { WorkerPool } from './workerPool';
+import type { TaskRequest, TaskResponse, WarmUpPlan } from './workerProtocol';
+
+const WORKER_MODULE_URL = new URL('./workerProcess.ts', import.meta.url);
+const TSX_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
+
+/** About as many tasks as one worker completes within the request deadline. */
+export const QUEUED_TASKS_PER_WORKER = 4;
+const DEFAULT_CANCELLATION_GRACE_MS = 5_000;
+const RESTART_DELAY_MS = 2_000;
+
+interface ProcessPoolOptions {
+  workerCount: number;
+  warmUpPlan: WarmUpPlan;
+  logger: Logger;
+  cancellationGraceMs?: number;
+}
+
+export interface ProcessPool extends WorkerPool {
+  /** True once the workers have warmed up without a failure, while at least one is alive. */
+  isReady(): boolean;
+  close(): Promise<void>;
+}
+
+/**
+ * Runs tasks in child processes. Threads would not do: terminating a thread inside onnxruntime
+ * aborts the whole process, as does any crash in native code.
+ */
+export function createProcessPool({
+  workerCount,
+  warmUpPlan,
+  logger,
+  cancellationGraceMs = DEFAULT_CANCELLATION_GRACE_MS,
+}: ProcessPoolOptions): ProcessPool {
+  const pool = new Tinypool({
+    runtime: 'child_process',
+    serialization: 'advanced',
+    filename: WORKER_MODULE_URL.href,
+    execArgv: ['--import', TSX_LOADER_URL.href],
+    argv: [JSON.stringify(warmUpPlan)],
+    env: process.env as Record<string, string>,
+    minThreads: workerCount,
+    maxThreads: workerCount,
+  });
+  let isWarm = false;
+  let isClosed = false;
+  let restartTimer: NodeJS.Timeout | undefined;
+
+  /** Also starts missing workers, since Tinypool starts one for a task that finds none idle. */
+  async function awaitWarmUp(): Promise<void> {
+    try {
+      const reports: string[][] = await Promise.all(
+        Array.from({ length: workerCount }, () => pool.run({}, { name: 'listWarmUpFailures' })),
+      );
+      const failures = [...new Set(reports.flat())];
+      isWarm = failures.length === 0;
+      if (isWarm) logger.info({ workerCount }, 'Workers are ready.');
+      else logger.error({ failures }, 'An engine failed to load.');
+    } catch {
+      handleWorkerExit();
+    }
+  }
+
+  // Tinypool replaces a worker at once, but stops doing so after one has died during warm-up.
+  function handleWorkerExit(): void {
+    if (isClosed) return;
+    logger.warn('A worker process exited.');
+    if (isWarm && pool.threads.length === workerCount) return;
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(awaitWarmUp, RESTART_DELAY_MS);
+  }
+
+  function killWorker(processId: number): void {
+    process.kill(processId, 'SIGKILL');
+  }
+
+  async function submitTask(request: TaskRequest, signal: AbortSignal): Promise<TaskResponse> {
+    const cancellation = new TaskCancellation(cancellationGraceMs, killWorker);
+    const cancelTask = (): void => cancellation.cancel();
+    signal.addEventListener('abort', cancelTask);
+    try {
+      const { channel, dequeueSignal } = cancellation;
+      return await pool.run(request, { name: 'runTask', channel, signal: dequeueSignal });
+    } catch (error) {
+      // Errors thrown by a task arrive as plain objects; an `Error` comes from Tinypool itself.
+      const hasWorkerExited = error instanceof Error && !cancellation.dequeueSignal.aborted;
+      if (hasWorkerExited) handleWorkerExit();
+      signal.throwIfAborted();
+      if (hasWorkerExited) throw new RequestError('unavailable', 'The worker process exited.');
+      throw Object.assign(new Error(), error);
+    } finally {
+      signal.removeEventListener('abort', cancelTask);
+      cancellation.dispose();
+    }
+  }
+
+  pool.on('error', handleWorkerExit);
+  void awaitWarmUp();
+
+  return {
+    async runTask<Input, Output>(moduleUrl: URL, input: Input, signal: AbortSignal) {
+      signal.throwIfAborted();
+      if (pool.queueSize >= workerCount * QUEUED_TASKS_PER_WORKER) {
+        throw new RequestError('queue_full', 'The task queue is full.');
+      }
+      const response = await submitTask({ moduleUrl: moduleUrl.href, input }, signal);
+      if ('errorCode' in response) throw new RequestError(response.errorCode, response.message);
+      return response.output as Output;
+    },
+
+    isReady: () => isWarm && pool.threads.length > 0,
+
+    async close() {
+      isClosed = true;
+      clearTimeout(restartTimer);
+      const processIds = pool.threads.map((worker) => worker.threadId);
+      const destruction = pool.destroy();
+      // Workers ignore the SIGTERM that Tinypool sends.
+      processIds.forEach(killWorker);
+      await destruction;
+    },
+  };
+}

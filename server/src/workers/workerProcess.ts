@@ -1,0 +1,90 @@
+// The entry module of a worker process. Tinypool calls its exports.
+import { readdirSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
+import { setImmediate } from 'node:timers/promises';
+
+import sharp from 'sharp';
+
+import { RequestError } from '../requestError';
+import type { WorkerTask } from './workerPool';
+import {
+  CANCEL_MESSAGE,
+  type TaskRequest,
+  type TaskResponse,
+  type TaskStartedMessage,
+  type WarmUpPlan,
+} from './workerProtocol';
+
+interface TaskModule {
+  default: WorkerTask<unknown, unknown>;
+  warmUp?: (options: { modelDirectory: string }) => Promise<void>;
+}
+
+const NICENESS_INCREMENT = 10;
+
+let isCancelled = false;
+
+/** Lets the HTTP process and PostgreSQL take the CPU from this process whenever they need it. */
+function lowerPriority(): void {
+  const { PRIORITY_LOW } = constants.priority;
+  const niceness = Math.min(getPriority() + NICENESS_INCREMENT, PRIORITY_LOW);
+  // Linux keeps a niceness for each thread, and libuv's threads are already running.
+  const ids = process.platform === 'linux' ? readdirSync('/proc/self/task') : [process.pid];
+  for (const id of ids) setPriority(Number(id), niceness);
+}
+
+/** A worker lives exactly as long as the server, which may be draining after a group signal. */
+function bindLifetimeToServer(): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+  // `process.exit` would wait for native work in progress.
+  const killSelf = (): boolean => process.kill(process.pid, 'SIGKILL');
+  process.on('disconnect', killSelf);
+  if (!process.connected) killSelf();
+}
+
+async function warmUpModules({ moduleUrls, modelDirectory }: WarmUpPlan): Promise<string[]> {
+  const failures: string[] = [];
+  for (const moduleUrl of moduleUrls) {
+    try {
+      const taskModule: TaskModule = await import(moduleUrl);
+      await taskModule.warmUp?.({ modelDirectory });
+    } catch (error) {
+      failures.push(`${moduleUrl}: ${String(error)}`);
+    }
+  }
+  return failures;
+}
+
+async function checkCancellation(): Promise<void> {
+  // The event loop always polls the IPC channel between two consecutive immediates.
+  await setImmediate();
+  await setImmediate();
+  if (isCancelled) throw new Error('The task was cancelled.');
+}
+
+bindLifetimeToServer();
+lowerPriority();
+sharp.concurrency(1);
+sharp.cache(false);
+process.on('message', (message) => {
+  if (message === CANCEL_MESSAGE) isCancelled = true;
+});
+
+// Tinypool gives a replacement worker no task until this module has been evaluated.
+const warmUpFailures = await warmUpModules(JSON.parse(process.argv[2] ?? ''));
+
+export function listWarmUpFailures(): string[] {
+  return warmUpFailures;
+}
+
+export async function runTask({ moduleUrl, input }: TaskRequest): Promise<TaskResponse> {
+  isCancelled = false;
+  process.send?.({ processId: process.pid } satisfies TaskStartedMessage);
+  try {
+    const taskModule: TaskModule = await import(moduleUrl);
+    return { output: await taskModule.default(input, checkCancellation) };
+  } catch (error) {
+    if (error instanceof RequestError) return { errorCode: error.code, message: error.message };
+    throw error;
+  }
+}
