@@ -47,23 +47,47 @@ function getMaxEditCount(term: string): number {
   return term.length >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
 }
 
+/** Lists `term` with each pair of adjacent letters swapped, which Fuse counts as two edits. */
+function listTranspositions(term: string): string[] {
+  return Array.from(
+    { length: term.length - 1 },
+    (_, index) =>
+      term.slice(0, index) + term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2),
+  );
+}
+
+function splitEvenly(term: string, partCount: number): string[] {
+  const partLength = term.length / partCount;
+  return Array.from({ length: partCount }, (_, index) =>
+    term.slice(Math.round(index * partLength), Math.round((index + 1) * partLength)),
+  );
+}
+
 function createTermMatcher(term: string): (title: string) => boolean {
   const maxEditCount = getMaxEditCount(term);
   if (maxEditCount === 0) return (title) => title.includes(term);
 
-  // N edits leave at least one of N + 1 parts intact, so a title with no part skips Fuse.
-  const partLength = term.length / (maxEditCount + 1);
-  const parts = Array.from({ length: maxEditCount + 1 }, (_, index) =>
-    term.slice(Math.round(index * partLength), Math.round((index + 1) * partLength)),
-  );
+  const spellings = [term, ...listTranspositions(term)];
   const options = {
     threshold: maxEditCount / term.length,
     ignoreLocation: true,
     isCaseSensitive: true,
   };
+  const resultsByWord = new Map<string, boolean>();
+  const matchWord = (word: string): boolean => {
+    const isMatch = resultsByWord.get(word) ?? Fuse.match(term, word, options).isMatch;
+    resultsByWord.set(word, isMatch);
+    return isMatch;
+  };
+
+  // N edits leave at least one of N + 1 parts intact, so only words with a part reach Fuse.
+  const parts = splitEvenly(term, maxEditCount + 1);
+  const isCandidate = (text: string): boolean =>
+    text.length >= term.length - maxEditCount && parts.some((part) => text.includes(part));
+
   return (title) =>
-    title.includes(term) ||
-    (parts.some((part) => title.includes(part)) && Fuse.match(term, title, options).isMatch);
+    spellings.some((spelling) => title.includes(spelling)) ||
+    (isCandidate(title) && title.split(' ').some((word) => isCandidate(word) && matchWord(word)));
 }
 
 /**
