@@ -1,4 +1,4 @@
-import { listGtinCandidates, type Offer, type Product } from '@siskin/contract';
+import type { Offer, Product } from '@siskin/contract';
 
 import type { Database } from '../database/connectDatabase';
 import type { Catalogue } from '../http/backendServices';
@@ -6,6 +6,7 @@ import { buildImageUrl, selectImage } from './images/imageRepository';
 import { selectOffersByGtin } from './offerRepository';
 import { selectGtinByUniqueName, selectProduct, type ProductRow } from './productRepository';
 import { foldText } from './search/foldText';
+import { listCatalogueGtins } from './values/barcode';
 
 /** Stored nutrient amounts are per this many grams or millilitres. */
 const REFERENCE_QUANTITY = 100;
@@ -54,7 +55,7 @@ function selectCheapestOffers(offers: Offer[]): Offer[] {
 
 export function createCatalogue({ database, offerMaxAgeDays }: CatalogueOptions): Catalogue {
   async function findProduct(barcode: string): Promise<Product | null> {
-    for (const gtin of listGtinCandidates(barcode)) {
+    for (const gtin of listCatalogueGtins(barcode)) {
       const row = await selectProduct(database, gtin);
       if (row !== null) return convertToProduct(row);
     }
@@ -62,7 +63,7 @@ export function createCatalogue({ database, offerMaxAgeDays }: CatalogueOptions)
   }
 
   async function findOffersByBarcode(barcode: string): Promise<Offer[]> {
-    const candidates = listGtinCandidates(barcode);
+    const candidates = listCatalogueGtins(barcode);
     // A barcode that is valid as both EAN-8 and UPC-E gets the offers of the product that it finds.
     const product = candidates.length > 1 ? await findProduct(barcode) : null;
     const gtin = product?.barcode ?? candidates[0];

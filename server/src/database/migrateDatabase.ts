@@ -8,12 +8,18 @@ const MIGRATIONS: Record<string, Migration> = {
   '0001-catalogue': catalogueMigration,
 };
 
+function createMigrator(database: QueryExecutor): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+}
+
 /** Applies the pending migrations in one transaction. Concurrent callers wait for one another. */
 export async function migrateDatabase(database: QueryExecutor): Promise<void> {
-  const migrator = new Migrator({
-    db: database,
-    provider: { getMigrations: async () => MIGRATIONS },
-  });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error !== undefined) throw error;
+}
+
+/** Returns the names of the migrations that have not been applied. Changes nothing. */
+export async function listPendingMigrations(database: QueryExecutor): Promise<string[]> {
+  const migrations = await createMigrator(database).getMigrations();
+  return migrations.filter(({ executedAt }) => executedAt === undefined).map(({ name }) => name);
 }

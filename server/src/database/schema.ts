@@ -37,7 +37,8 @@ interface ProductTable {
 interface RetailerTable {
   id: GeneratedAlways<number>;
   name: string;
-  folded_name: string;
+  /** `name` in lower case. */
+  key: string;
   /** The time of the last feed import, which applies to all of the retailer's offers. */
   refreshed_at: Date;
 }

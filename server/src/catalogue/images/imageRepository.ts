@@ -1,12 +1,17 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+
 import type { QueryExecutor } from '../../database/connectDatabase';
 import type { CatalogueImage } from '../../http/backendServices';
 import { encodeImage, type EncodedImage } from './encodeImage';
+
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 export function buildImageUrl(imageId: string | null): string | null {
   return imageId === null ? null : `/images/${imageId}`;
 }
 
-export async function insertImage(database: QueryExecutor, image: EncodedImage): Promise<void> {
+async function insertImage(database: QueryExecutor, image: EncodedImage): Promise<void> {
   await database
     .insertInto('images')
     .values({ id: image.id, content_type: image.contentType, bytes: image.bytes })
@@ -22,6 +27,34 @@ export async function storeImage(
   const image = await encodeImage(source);
   await insertImage(database, image);
   return image.id;
+}
+
+/** Stores `image` as the image of the product `gtin`, and adds `dataSource` to its credit. */
+export async function setProductImage(
+  database: QueryExecutor,
+  gtin: string,
+  image: EncodedImage,
+  dataSource: string | null,
+): Promise<void> {
+  await insertImage(database, image);
+  const dataSources = sql<
+    string[]
+  >`array_append(array_remove(data_sources, ${dataSource}), ${dataSource})`;
+  await database
+    .updateTable('products')
+    .set({ image_id: image.id, data_sources: dataSource === null ? undefined : dataSources })
+    .where('gtin', '=', gtin)
+    .execute();
+}
+
+/** Keeps the image if any table refers to it. Must run outside a transaction. */
+export async function deleteImageIfUnused(database: QueryExecutor, id: string): Promise<void> {
+  try {
+    await database.deleteFrom('images').where('id', '=', id).execute();
+  } catch (error) {
+    const isUsed = error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION_CODE;
+    if (!isUsed) throw error;
+  }
 }
 
 export async function selectImage(

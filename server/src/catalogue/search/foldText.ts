@@ -1,3 +1,6 @@
+/** Decomposition can lengthen a text, and an index entry is limited to about 2,700 bytes. */
+const MAX_FOLDED_LENGTH = 600;
+
 /** Letters that Unicode decomposition leaves unchanged. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -27,5 +30,6 @@ export function foldLetters(text: string): string {
 export function foldText(text: string): string {
   return foldLetters(text)
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
+    .slice(0, MAX_FOLDED_LENGTH)
     .trim();
 }

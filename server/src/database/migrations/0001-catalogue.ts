@@ -48,7 +48,7 @@ export const catalogueMigration: Migration = {
       CREATE TABLE retailers (
         id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
         name text NOT NULL,
-        folded_name text NOT NULL UNIQUE,
+        key text COLLATE "C" NOT NULL UNIQUE,
         refreshed_at timestamptz NOT NULL
       );
 

@@ -1,0 +1,104 @@
+import type { Database } from '../database/connectDatabase';
+import { withImportSession, type ImportSession } from '../database/importSession';
+import { importReferencePhotos, updateVisualIndex } from '../visual/importVisualIndex';
+import { readAwinFeed } from './formats/awin';
+import { readMerchantFeed } from './formats/merchant';
+import { readOffCsv, readOffJsonl } from './formats/openFoodFacts';
+import { readUsdaDirectory } from './formats/usda';
+import type { DownloadPolicy } from './images/downloadImage';
+import { downloadMissingImages } from './images/downloadMissingImages';
+import { importImageDirectory } from './images/importImageDirectory';
+import type { ImportInput, InputOptions } from './import/importOptions';
+import { importOffers, importProducts } from './import/importRecords';
+import { ImportReport, type ChangeCounts, type ImportSummary } from './import/importReport';
+import { optimiseCatalogue, streamMissingImageUrls } from './import/stagingRepository';
+
+const PRODUCT_SOURCES = {
+  'off-jsonl': { readRecords: readOffJsonl, dataSource: 'Open Food Facts' },
+  'off-csv': { readRecords: readOffCsv, dataSource: 'Open Food Facts' },
+  usda: { readRecords: readUsdaDirectory, dataSource: 'USDA FoodData Central' },
+};
+const FEED_READERS = { merchant: readMerchantFeed, awin: readAwinFeed };
+
+export const IMPORT_FORMATS = [
+  'off-jsonl',
+  'off-csv',
+  'usda',
+  'merchant',
+  'awin',
+  'product-images',
+  'reference-photos',
+] as const;
+
+type RecordFormat = keyof typeof PRODUCT_SOURCES | keyof typeof FEED_READERS;
+
+export interface ImportOptions extends InputOptions {
+  database: Database;
+  format: (typeof IMPORT_FORMATS)[number];
+  /** The models with which new images are indexed for visual search. */
+  modelDirectory: string;
+  /** The credit for imported products or images, in place of the format's own. */
+  dataSource?: string;
+  /** If set, the image URLs in the input are downloaded for products that have no image. */
+  downloadPolicy?: DownloadPolicy;
+  onProgress?: (message: string) => void;
+}
+
+type ImportJob = ImportOptions & ImportInput;
+
+async function indexNewImages({ database, modelDirectory, onProgress }: ImportJob): Promise<void> {
+  await updateVisualIndex({ database, modelDirectory, onProgress });
+}
+
+async function importRecordFile(
+  session: ImportSession,
+  format: RecordFormat,
+  job: ImportJob,
+): Promise<Partial<ChangeCounts>> {
+  const { database, downloadPolicy, report } = job;
+  const isFeed = format === 'merchant' || format === 'awin';
+  let counts: Partial<ChangeCounts>;
+  if (isFeed) {
+    counts = await importOffers(session, FEED_READERS[format](job), report);
+  } else {
+    const { readRecords, dataSource } = PRODUCT_SOURCES[format];
+    const records = readRecords(job, session);
+    counts = await importProducts(session, records, job.dataSource ?? dataSource, report);
+  }
+  await optimiseCatalogue(session);
+
+  if (downloadPolicy !== undefined) {
+    const imageUrls = streamMissingImageUrls(session, isFeed ? 'staged_offers' : 'staged_products');
+    const imageCount = await downloadMissingImages(database, imageUrls, downloadPolicy, report);
+    report.reportProgress(`Downloaded ${imageCount} images`);
+    await indexNewImages(job);
+  }
+  return counts;
+}
+
+/**
+ * Imports one file or directory. If this throws before the merge commits, or the process is
+ * killed, the catalogue is as it was. An `ImportError` says what to correct in the input.
+ */
+export async function importCatalogue(options: ImportOptions): Promise<ImportSummary> {
+  const { database, format } = options;
+  const report = new ImportReport(options.onProgress);
+  const job = { ...options, report };
+
+  switch (format) {
+    case 'reference-photos': {
+      const { productCount, photoCount, skippedCount } = await importReferencePhotos(options);
+      report.reportProgress(`Indexed ${photoCount} photos of ${productCount} products`);
+      return { ...report.createSummary({ addedCount: productCount }), skippedCount };
+    }
+    case 'product-images': {
+      const counts = await importImageDirectory(database, job, options.dataSource ?? null);
+      await indexNewImages(job);
+      return report.createSummary(counts);
+    }
+    default:
+      return report.createSummary(
+        await withImportSession(database, (session) => importRecordFile(session, format, job)),
+      );
+  }
+}
