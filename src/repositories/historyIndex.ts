@@ -8,7 +8,7 @@ const ROW_FORMAT: RecordFormat<ScanSummary[]> = {
   migrations: [],
 };
 const ROW_PREFIX = 'history-index:';
-export const MAX_ROW_LENGTH = 100;
+const MAX_ROW_LENGTH = 100;
 
 export interface IndexRow {
   rowNumber: number;
@@ -69,6 +69,7 @@ export async function updateIndex(
   for (const [rowNumber, contents] of contentsByRowNumber) {
     const stored = storedContents.get(rowNumber);
     const isUnchanged =
+      contents.length > 0 &&
       stored?.length === contents.length &&
       stored.every((summary, index) => isSameSummary(summary, contents[index]));
     if (!isUnchanged) await writeIndexRow(store, rowNumber, contents);

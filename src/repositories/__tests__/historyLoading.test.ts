@@ -103,6 +103,13 @@ describe('the index', () => {
     expect(listHistoryIds(await restartDevice(device))).toEqual(ALL_IDS);
   });
 
+  it('refills a row that a migration emptied', async () => {
+    device.keyValueStore.items.set('history-index:3', '{"version":1,"data":[]}');
+    device = await restartDevice(device);
+    expect(listHistoryIds(device)).toEqual(ALL_IDS);
+    expect(listWrittenTargets(device.keyValueStore)).toEqual(['history-index:3']);
+  });
+
   it('lists each scan once after a row failed to read at one start-up', async () => {
     device = reopenDevice(device);
     failOperations(device.keyValueStore, ({ target }) => target === 'history-index:2');

@@ -18,7 +18,7 @@ import { StorageError } from '../storageError';
 
 let device: TestDevice;
 
-/** Stores scan `a` with a photo, a PDF, a secret and an index entry. */
+/** Stores scan `a` with a photo, an imported file, a secret and an index entry. */
 beforeEach(async () => {
   device = createTestDevice();
   const imagePath = await importFile(device, 'a', 'photo.jpg');
