@@ -5,6 +5,9 @@ import { createCatalogue } from './catalogue/createCatalogue';
 import { createCoinCounter } from './coins/createCoinCounter';
 import type { ServerConfig } from './config';
 import { connectDatabase } from './database/connectDatabase';
+import { withDatabase } from './database/createDatabase';
+import { listPendingMigrations } from './database/migrateDatabase';
+import { pingDatabase } from './database/pingDatabase';
 import type { BackendServices } from './http/backendServices';
 import { createHttpApp } from './http/createHttpApp';
 import { createTextRecogniser } from './ocr/createTextRecogniser';
@@ -24,13 +27,21 @@ export interface Backend {
   close(): Promise<void>;
 }
 
+/** The server never migrates: that is a deliberate step, which can need a more privileged role. */
+async function assertMigrated(databaseUrl: string): Promise<void> {
+  const pendingMigrations = await withDatabase(databaseUrl, listPendingMigrations);
+  if (pendingMigrations.length > 0) {
+    const names = pendingMigrations.join(', ');
+    throw new Error(`The database has pending migrations (${names}). Run \`npm run db:migrate\`.`);
+  }
+}
+
 /** Wires the HTTP application to PostgreSQL and the engines, without waiting for warm-up. */
 export async function createBackend(config: ServerConfig, logger: Logger): Promise<Backend> {
   const { databaseUrl, modelDirectory, offerMaxAgeDays, workerCount } = config;
+  await assertMigrated(databaseUrl);
+
   const database = connectDatabase(databaseUrl);
-  const catalogue = createCatalogue({ database, offerMaxAgeDays });
-  const probeDatabase = (): Promise<unknown> => catalogue.findProduct('00000000');
-  await probeDatabase();
   const moduleUrls = config.warmUpWorkers ? TASK_MODULE_URLS : [];
   const pool = createProcessPool({
     workerCount,
@@ -43,13 +54,13 @@ export async function createBackend(config: ServerConfig, logger: Logger): Promi
   ]);
 
   const services: BackendServices = {
-    catalogue,
+    catalogue: createCatalogue({ database, offerMaxAgeDays }),
     textRecogniser: createTextRecogniser({ pool }),
     translator,
     visualSearch,
     coinCounter: createCoinCounter({ pool }),
     checkHealth: async () => ({
-      database: await probeDatabase().then(
+      database: await pingDatabase(database).then(
         () => true,
         () => false,
       ),

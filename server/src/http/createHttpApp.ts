@@ -4,7 +4,8 @@ import { cors } from 'hono/cors';
 import type { Logger } from 'pino';
 
 import type { BackendServices } from './backendServices';
-import { createErrorHandler, sendError } from './errorHandler';
+import { enforceDeadline } from './deadline';
+import { createErrorHandler, createValidationError, sendError } from './errorHandler';
 import { limitRate } from './rateLimit';
 import { logRequests } from './requestLog';
 import { addCatalogueRoutes } from './routes/catalogueRoutes';
@@ -37,18 +38,14 @@ export function createHttpApp({
   trustedProxies,
 }: HttpAppOptions): OpenAPIHono {
   const app = new OpenAPIHono({
-    defaultHook: (result, context) => {
-      if (result.success) return;
-      const problems = result.error.issues.map(
-        ({ path, message }) => `${path.join('.') || 'body'}: ${message}.`,
-      );
-      return sendError(context, 'invalid_input', problems.join(' '));
+    defaultHook: (result) => {
+      if (!result.success) throw createValidationError(result.error);
     },
   });
   app.onError(createErrorHandler(logger));
   app.notFound((context) => sendError(context, 'not_found', 'No route has this method and path.'));
 
-  app.use(logRequests(logger), setDefaultHeaders);
+  app.use(logRequests(logger), setDefaultHeaders, enforceDeadline);
   // Precedes the rate limit, which must not refuse the probes of a load balancer.
   addHealthRoute(app, services);
   app.use(limitRate(rateLimitPerMinute, trustedProxies));

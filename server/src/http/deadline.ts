@@ -1,35 +1,40 @@
 import { SERVER_DEADLINE_MS } from '@siskin/contract';
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 
 import { RequestError } from '../requestError';
 
-/**
- * Runs `operation` with a signal that aborts when the client disconnects or the deadline passes.
- * Rejects at that moment, without waiting for `operation` to stop.
- */
-export async function runWithDeadline<Result>(
-  context: Context,
-  operation: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const clientSignal = context.req.raw.signal;
-  clientSignal.throwIfAborted();
+declare module 'hono' {
+  interface ContextVariableMap {
+    cancellation: AbortController;
+  }
+}
 
-  const controller = new AbortController();
-  const { signal } = controller;
-  const abortion = new Promise<never>((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(signal.reason));
+/** Answers 504 at the deadline, without waiting for the handler to stop. */
+export const enforceDeadline: MiddlewareHandler = async (context, next) => {
+  const cancellation = new AbortController();
+  context.set('cancellation', cancellation);
+
+  let timer: NodeJS.Timeout | undefined;
+  const expiry = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      const message = `The request was not completed within ${SERVER_DEADLINE_MS} ms.`;
+      const error = new RequestError('deadline_exceeded', message);
+      reject(error);
+      cancellation.abort(error);
+    }, SERVER_DEADLINE_MS);
   });
-  const forwardAbort = (): void => controller.abort();
-  clientSignal.addEventListener('abort', forwardAbort);
-  const timer = setTimeout(() => {
-    const message = `The request was not completed within ${SERVER_DEADLINE_MS} ms.`;
-    controller.abort(new RequestError('deadline_exceeded', message));
-  }, SERVER_DEADLINE_MS);
-
   try {
-    return await Promise.race([abortion, operation(signal)]);
+    await Promise.race([expiry, next()]);
   } finally {
     clearTimeout(timer);
-    clientSignal.removeEventListener('abort', forwardAbort);
   }
+};
+
+/** Returns a signal that aborts when the deadline passes or the client disconnects. */
+export function getCancellationSignal(context: Context): AbortSignal {
+  const cancellation = context.get('cancellation');
+  const clientSignal = context.req.raw.signal;
+  if (clientSignal.aborted) cancellation.abort();
+  clientSignal.addEventListener('abort', () => cancellation.abort());
+  return cancellation.signal;
 }

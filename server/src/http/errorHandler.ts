@@ -3,6 +3,7 @@ import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
+import type { ZodError } from 'zod';
 
 import { redactError } from '../logger';
 import { RequestError } from '../requestError';
@@ -22,6 +23,9 @@ export const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
   deadline_exceeded: 504,
 };
 
+/** The convention of nginx for a client that has disconnected. It appears only in the log. */
+const CLIENT_CLOSED_STATUS = 499;
+
 const UNAVAILABLE_RETRY_AFTER_SECONDS = 2;
 
 /** Socket errors, and the SQLSTATE classes for connection, resource and shutdown errors. */
@@ -33,6 +37,12 @@ function isDatabaseOutage({ code = '', message }: NodeJS.ErrnoException): boolea
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
 }
 
+/** Zod's messages name the field and the expectation, and never quote the value. */
+export function createValidationError({ issues }: ZodError): RequestError {
+  const problems = issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}.`);
+  return new RequestError('invalid_input', problems.join(' '));
+}
+
 export function sendError(context: Context, code: ErrorCode, message: string): Response {
   const status = STATUS_BY_ERROR_CODE[code];
   if (status === 503) context.header('Retry-After', String(UNAVAILABLE_RETRY_AFTER_SECONDS));
@@ -41,17 +51,11 @@ export function sendError(context: Context, code: ErrorCode, message: string): R
 
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, context) => {
+    if (context.req.raw.signal.aborted) return new Response(null, { status: CLIENT_CLOSED_STATUS });
     if (error instanceof RequestError) return sendError(context, error.code, error.message);
-    // Hono's validators throw this; its message can quote the body.
+    // Thrown by the JSON validator.
     if (error instanceof HTTPException) {
-      return sendError(
-        context,
-        'invalid_input',
-        'The body is malformed or has the wrong Content-Type.',
-      );
-    }
-    if (context.req.raw.signal.aborted) {
-      return sendError(context, 'invalid_input', 'The client closed the connection.');
+      return sendError(context, 'invalid_input', 'The body must be valid application/json.');
     }
     logger.error({ route: getRoutePattern(context), error: redactError(error) }, 'Request failed.');
     return isDatabaseOutage(error)

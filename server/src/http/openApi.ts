@@ -10,7 +10,11 @@ interface JsonContent<Schema> {
 
 const COMMON_ERROR_CODES: ErrorCode[] = ['rate_limited', 'internal_error'];
 
-export const LOOKUP_ERROR_CODES: ErrorCode[] = ['invalid_input', 'unavailable'];
+export const LOOKUP_ERROR_CODES: ErrorCode[] = [
+  'invalid_input',
+  'unavailable',
+  'deadline_exceeded',
+];
 
 export const ENGINE_ERROR_CODES: ErrorCode[] = [
   'invalid_input',

@@ -54,6 +54,10 @@ export function createProcessPool({
   let isClosed = false;
   let restartTimer: NodeJS.Timeout | undefined;
 
+  function listWorkerIds(): number[] {
+    return pool.threads.map((worker) => worker.threadId);
+  }
+
   /** Also starts missing workers, since Tinypool starts one for a task that finds none idle. */
   async function awaitWarmUp(): Promise<void> {
     try {
@@ -62,7 +66,7 @@ export function createProcessPool({
       );
       const failures = [...new Set(reports.flat())];
       isWarm = failures.length === 0;
-      if (isWarm) logger.info({ workerCount }, 'Workers are ready.');
+      if (isWarm) logger.info({ workerIds: listWorkerIds() }, 'Workers are ready.');
       else logger.error({ failures }, 'An engine failed to load.');
     } catch {
       handleWorkerExit();
@@ -72,7 +76,7 @@ export function createProcessPool({
   // Tinypool replaces a worker at once, but stops doing so after one has died during warm-up.
   function handleWorkerExit(): void {
     if (isClosed) return;
-    logger.warn('A worker process exited.');
+    logger.warn({ workerIds: listWorkerIds() }, 'A worker process exited.');
     if (isWarm && pool.threads.length === workerCount) return;
     clearTimeout(restartTimer);
     restartTimer = setTimeout(awaitWarmUp, RESTART_DELAY_MS);
@@ -121,7 +125,7 @@ export function createProcessPool({
     async close() {
       isClosed = true;
       clearTimeout(restartTimer);
-      const processIds = pool.threads.map((worker) => worker.threadId);
+      const processIds = listWorkerIds();
       const destruction = pool.destroy();
       // Workers ignore the SIGTERM that Tinypool sends.
       processIds.forEach(killWorker);

@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -28,6 +28,7 @@ export interface ServerProcess {
   readOutput(): string;
   /** Resolves with the server's URL as soon as it accepts connections. */
   waitForUrl(): Promise<string>;
+  /** Returns the process ids of the workers, as last logged. */
   listWorkerIds(): number[];
   /** Sends SIGTERM, waits for the exit and deletes the output. */
   close(): Promise<void>;
@@ -61,12 +62,11 @@ export function spawnServer(environment: Record<string, string>): ServerProcess 
       }),
 
     listWorkerIds: () =>
-      execFileSync('ps', ['-A', '-ww', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
-        .split('\n')
-        .filter((line) => line.includes('tinypool'))
-        .map((line) => line.trim().split(/\s+/, 2).map(Number))
-        .filter(([, parentId]) => parentId === child.pid)
-        .map(([processId]) => Number(processId)),
+      JSON.parse(
+        readOutput()
+          .match(/(?<="workerIds":)\[.*?]/g)
+          ?.at(-1) ?? '[]',
+      ),
 
     async close() {
       stopChild();

@@ -1,4 +1,4 @@
-import { createRoute, type OpenAPIHono, type z } from '@hono/zod-openapi';
+import { type OpenAPIHono, z } from '@hono/zod-openapi';
 import {
   coinCurrencySchema,
   coinResultSchema,
@@ -6,74 +6,82 @@ import {
   visualResultSchema,
 } from '@siskin/contract';
 
+import { validateImage } from '../../images/validateImage';
 import type { BackendServices } from '../backendServices';
-import { runWithDeadline } from '../deadline';
+import { limitBodySize, limitConcurrentUploads, MAX_UPLOAD_BYTES } from '../bodyLimits';
+import { getCancellationSignal } from '../deadline';
+import { createValidationError } from '../errorHandler';
 import { describeErrors, describeJson, ENGINE_ERROR_CODES } from '../openApi';
-import {
-  imageFormSchema,
-  limitBodySize,
-  MAX_UPLOAD_BYTES,
-  readUploadedImage,
-} from '../requestBody';
+import { readMultipartForm } from '../readMultipartForm';
 
-function createPhotoRoute<Form extends z.ZodObject, Result extends z.ZodType>(
-  path: string,
-  summary: string,
-  formSchema: Form,
-  resultSchema: Result,
-) {
-  return createRoute({
-    method: 'post',
-    path,
-    summary,
-    middleware: limitBodySize(MAX_UPLOAD_BYTES),
-    request: {
-      body: { required: true, content: { 'multipart/form-data': { schema: formSchema } } },
-    },
-    responses: {
-      200: describeJson(resultSchema, 'The result'),
-      ...describeErrors([...ENGINE_ERROR_CODES, 'unsupported_image']),
-    },
-  });
+const imageFormSchema = z.object({
+  image: z
+    .instanceof(Uint8Array, { error: 'Expected a file' })
+    .openapi({ type: 'string', format: 'binary', description: 'JPEG, PNG or WebP' }),
+});
+
+interface PhotoRoute<Form, Result> {
+  path: string;
+  summary: string;
+  formSchema: z.ZodType<Form>;
+  resultSchema: z.ZodType<Result>;
+  analysePhoto(form: Form, signal: AbortSignal): Promise<Result>;
 }
 
-const coinFormSchema = imageFormSchema.extend({ currency: coinCurrencySchema });
+export function addPhotoRoutes(app: OpenAPIHono, services: BackendServices): void {
+  const concurrencyLimit = limitConcurrentUploads();
 
-const ocrRoute = createPhotoRoute('/ocr', 'Recognise text', imageFormSchema, ocrResultSchema);
-const visualRoute = createPhotoRoute(
-  '/visual',
-  'Identify an item',
-  imageFormSchema,
-  visualResultSchema,
-);
-const coinsRoute = createPhotoRoute('/coins', 'Count coins', coinFormSchema, coinResultSchema);
+  /** The one upload path. It avoids `app.openapi`, whose validator calls `Request.formData()`. */
+  function addPhotoRoute<Form extends { image: Uint8Array }, Result extends object>({
+    path,
+    summary,
+    formSchema,
+    resultSchema,
+    analysePhoto,
+  }: PhotoRoute<Form, Result>): void {
+    app.openAPIRegistry.registerPath({
+      method: 'post',
+      path,
+      summary,
+      request: {
+        body: { required: true, content: { 'multipart/form-data': { schema: formSchema } } },
+      },
+      responses: {
+        200: describeJson(resultSchema, 'The result'),
+        ...describeErrors([...ENGINE_ERROR_CODES, 'unsupported_image']),
+      },
+    });
 
-export function addPhotoRoutes(
-  app: OpenAPIHono,
-  { textRecogniser, visualSearch, coinCounter }: BackendServices,
-): void {
-  app.openapi(ocrRoute, async (context) => {
-    const imageBytes = await readUploadedImage(context.req.valid('form').image);
-    const result = await runWithDeadline(context, (signal) =>
-      textRecogniser.recogniseText(imageBytes, signal),
-    );
-    return context.json(result, 200);
+    app.post(path, concurrencyLimit, limitBodySize(MAX_UPLOAD_BYTES), async (context) => {
+      const form = formSchema.safeParse(await readMultipartForm(context.req.raw));
+      if (!form.success) throw createValidationError(form.error);
+      await validateImage(form.data.image);
+      return context.json(await analysePhoto(form.data, getCancellationSignal(context)));
+    });
+  }
+
+  addPhotoRoute({
+    path: '/ocr',
+    summary: 'Recognise printed text',
+    formSchema: imageFormSchema,
+    resultSchema: ocrResultSchema,
+    analysePhoto: ({ image }, signal) => services.textRecogniser.recogniseText(image, signal),
   });
 
-  app.openapi(visualRoute, async (context) => {
-    const imageBytes = await readUploadedImage(context.req.valid('form').image);
-    const result = await runWithDeadline(context, (signal) =>
-      visualSearch.identifyItem(imageBytes, signal),
-    );
-    return context.json(result, 200);
+  addPhotoRoute({
+    path: '/visual',
+    summary: 'Identify an item',
+    formSchema: imageFormSchema,
+    resultSchema: visualResultSchema,
+    analysePhoto: ({ image }, signal) => services.visualSearch.identifyItem(image, signal),
   });
 
-  app.openapi(coinsRoute, async (context) => {
-    const { image, currency } = context.req.valid('form');
-    const imageBytes = await readUploadedImage(image);
-    const result = await runWithDeadline(context, (signal) =>
-      coinCounter.countCoins(imageBytes, currency, signal),
-    );
-    return context.json(result, 200);
+  addPhotoRoute({
+    path: '/coins',
+    summary: 'Count coins',
+    formSchema: imageFormSchema.extend({ currency: coinCurrencySchema }),
+    resultSchema: coinResultSchema,
+    analysePhoto: ({ image, currency }, signal) =>
+      services.coinCounter.countCoins(image, currency, signal),
   });
 }

@@ -6,9 +6,9 @@ import {
 } from '@siskin/contract';
 
 import type { Translator } from '../backendServices';
-import { runWithDeadline } from '../deadline';
+import { getCancellationSignal } from '../deadline';
 import { describeErrors, describeJson, ENGINE_ERROR_CODES } from '../openApi';
-import { limitBodySize, MAX_JSON_BYTES } from '../requestBody';
+import { limitBodySize, MAX_JSON_BYTES } from '../bodyLimits';
 
 const languagesRoute = createRoute({
   method: 'get',
@@ -37,9 +37,7 @@ export function addTranslationRoutes(app: OpenAPIHono, translator: Translator): 
 
   app.openapi(translateRoute, async (context) => {
     const request = context.req.valid('json');
-    const result = await runWithDeadline(context, (signal) =>
-      translator.translateText(request, signal),
-    );
-    return context.json(result, 200);
+    const signal = getCancellationSignal(context);
+    return context.json(await translator.translateText(request, signal), 200);
   });
 }
