@@ -47,6 +47,41 @@ export async function setProductImage(
     .execute();
 }
 
+/** Stores `image` for a product that a later import may add. Returns the id that it replaces. */
+export async function setPendingImage(
+  database: QueryExecutor,
+  gtin: string,
+  image: EncodedImage,
+  dataSource: string | null,
+): Promise<string | null> {
+  await insertImage(database, image);
+  const previous = await database
+    .deleteFrom('pending_images')
+    .where('gtin', '=', gtin)
+    .returning('image_id')
+    .executeTakeFirst();
+  await database
+    .insertInto('pending_images')
+    .values({ gtin, image_id: image.id, data_source: dataSource })
+    .execute();
+  return previous?.image_id ?? null;
+}
+
+/** Gives each pending image to its product, if that now exists. Returns the number of products. */
+export async function assignPendingImages(database: QueryExecutor): Promise<number> {
+  const { numAffectedRows } = await sql`
+    WITH assigned AS (
+      DELETE FROM pending_images USING products WHERE products.gtin = pending_images.gtin
+      RETURNING pending_images.*
+    )
+    UPDATE products
+    SET image_id = assigned.image_id,
+      data_sources = array_remove(array_remove(data_sources, data_source) || data_source, NULL)
+    FROM assigned WHERE products.gtin = assigned.gtin AND products.image_id IS NULL
+  `.execute(database);
+  return Number(numAffectedRows);
+}
+
 /** Keeps the image if any table refers to it. Must run outside a transaction. */
 export async function deleteImageIfUnused(database: QueryExecutor, id: string): Promise<void> {
   try {

@@ -7,7 +7,7 @@ import { ImportError, type ChangeCounts } from '../import/importReport';
 import { selectProduct } from '../productRepository';
 import { parseBarcode } from '../values/barcode';
 import { encodeImage } from './encodeImage';
-import { deleteImageIfUnused, setProductImage } from './imageRepository';
+import { deleteImageIfUnused, setPendingImage, setProductImage } from './imageRepository';
 
 async function listFileNames(directory: string): Promise<string[]> {
   try {
@@ -37,11 +37,6 @@ export async function importImageDirectory(
         report.skipRow('an earlier file has the same barcode', fileName);
         continue;
       }
-      const product = await selectProduct(database, gtin);
-      if (product === null) {
-        report.skipRow('no product has the barcode', fileName);
-        continue;
-      }
       const image = await encodeImage(join(path, fileName)).catch(() => null);
       if (image === null) {
         report.skipRow('the file is not a complete image', fileName);
@@ -49,9 +44,16 @@ export async function importImageDirectory(
       }
 
       importedGtins.add(gtin);
-      await setProductImage(transaction, gtin, image, dataSource);
-      if (product.image_id === null) addedCount += 1;
-      else if (product.image_id !== image.id) replacedImageIds.push(product.image_id);
+      const product = await selectProduct(database, gtin);
+      let previousId = product?.image_id ?? null;
+      if (product === null) {
+        report.addWarning('no product has the barcode yet; the image is kept for it', fileName);
+        previousId = await setPendingImage(transaction, gtin, image, dataSource);
+      } else {
+        await setProductImage(transaction, gtin, image, dataSource);
+      }
+      if (previousId === null) addedCount += 1;
+      else if (previousId !== image.id) replacedImageIds.push(previousId);
     }
   });
   if (importedGtins.size === 0) throw report.createNoValidRowsError();
