@@ -6,13 +6,13 @@ import { ScanCache } from './scanCache';
 import type { FileImport, HistoryState, ScanRepository, ScanState } from './scanRepository';
 import { listStoredScanIds, ScanStorage, type DeviceStores } from './scanStorage';
 import { ScanWriter } from './scanWriter';
-import { StorageError, throwStorageError } from './storageError';
+import { StorageError } from './storageError';
 import { sweepScans } from './sweepScans';
 import { createTaskQueue } from './taskQueue';
 
 /** docs/storage.md describes the stored format and the order of writes. */
 export function createScanRepository(stores: DeviceStores): ScanRepository {
-  const { keyValueStore, fileStore } = stores;
+  const { keyValueStore } = stores;
   const storage = new ScanStorage(stores);
   const cache = new ScanCache();
   const writers = new Map<string, ScanWriter>();
@@ -27,13 +27,10 @@ export function createScanRepository(stores: DeviceStores): ScanRepository {
     return writer;
   }
 
-  function isLoaded(id: string): boolean {
-    return cache.getScanState(id).status !== 'loading';
-  }
-
   async function loadScan(id: string): Promise<ScanState> {
+    const { status } = cache.getUnderlyingState(id);
     // An unreadable record is read again, because the read itself may have failed.
-    if (!isLoaded(id) || cache.getScanState(id).status === 'unreadable') {
+    if (status === 'loading' || status === 'unreadable') {
       cache.registerScan(id);
       await scanQueue.enqueueTask(async () => {
         const record = await storage.readScan(id);
@@ -86,33 +83,30 @@ export function createScanRepository(stores: DeviceStores): ScanRepository {
   }
 
   async function createScan(scan: Scan, secret?: string): Promise<void> {
-    if (cache.isDeleted(scan.id)) return;
     getWriter(scan.id).unstoredSecret = secret ?? null;
     await saveScan(scan, null);
   }
 
   async function updateScan(id: string, update: (scan: Scan) => Scan): Promise<void> {
-    if (!isLoaded(id)) await loadScan(id);
-    const state = cache.getScanState(id);
+    if (cache.getUnderlyingState(id).status === 'loading') await loadScan(id);
+    if (storage.isRemoved(id)) return;
+    const state = cache.getUnderlyingState(id);
     if (state.status === 'unreadable') throw new StorageError('write-failed');
     if (state.status !== 'ready') return;
     await saveScan({ ...update(state.scan), updatedAt: new Date().toISOString() }, state.scan);
   }
 
   function importScanFile(id: string, file: FileImport): Promise<void> {
-    if (cache.isDeleted(id)) {
-      return fileStore.deleteTemporaryFile(file.sourceUri).catch(throwStorageError);
-    }
     cache.registerScan(id);
     return getWriter(id).importFile(file);
   }
 
   async function flushScan(id: string): Promise<void> {
-    if (!cache.isDeleted(id)) await writers.get(id)?.flushChanges();
+    await writers.get(id)?.flushChanges();
   }
 
   async function getScanSecret(id: string): Promise<string | null> {
-    if (cache.isDeleted(id)) return null;
+    if (cache.isHidden(id)) return null;
     return writers.get(id)?.unstoredSecret ?? storage.readSecret(id);
   }
 
@@ -131,12 +125,13 @@ export function createScanRepository(stores: DeviceStores): ScanRepository {
   }
 
   async function clearScans(): Promise<void> {
+    // These include scans that have files but no record yet.
+    const knownIds = cache.listScanIds();
     const restoreScans = cache.hideAllScans();
     await scanQueue.enqueueTask(async () => {
       try {
-        const recordIds = [...listStoredScanIds(await keyValueStore.getAllKeys()).recordIds];
-        await storage.removeRecords(recordIds);
-        cache.hideScans(recordIds);
+        const { recordIds } = listStoredScanIds(await keyValueStore.getAllKeys());
+        await storage.removeRecords([...new Set([...knownIds, ...recordIds])]);
       } catch (error) {
         restoreScans();
         throw error;

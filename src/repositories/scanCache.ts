@@ -23,15 +23,24 @@ export class ScanCache {
   /** Null after a change. It is computed on demand, so that saving does not copy the history. */
   private historyState: HistoryState | null = null;
 
-  isDeleted(id: string): boolean {
+  isHidden(id: string): boolean {
     return (this.deletionCounts.get(id) ?? 0) > 0;
   }
 
   getScanState(id: string): ScanState {
-    return this.isDeleted(id) ? MISSING_STATE : (this.scanStates.get(id) ?? LOADING_STATE);
+    return this.isHidden(id) ? MISSING_STATE : this.getUnderlyingState(id);
   }
 
-  /** Includes a scan that is being read or created in a later `hideAllScans`. */
+  /** Ignores hiding, so that a scan whose deletion may still fail keeps receiving updates. */
+  getUnderlyingState(id: string): ScanState {
+    return this.scanStates.get(id) ?? LOADING_STATE;
+  }
+
+  listScanIds(): string[] {
+    return [...this.scanStates.keys()];
+  }
+
+  /** Includes a scan that is being read or created in `listScanIds`. */
   registerScan(id: string): void {
     if (!this.scanStates.has(id)) this.scanStates.set(id, LOADING_STATE);
   }
@@ -54,7 +63,7 @@ export class ScanCache {
   }
 
   setChangedScan(scan: Scan): void {
-    const previousState = this.getScanState(scan.id);
+    const previousState = this.getUnderlyingState(scan.id);
     const previousSummary =
       this.changedSummaries.get(scan.id) ??
       (previousState.status === 'ready' ? summariseScan(previousState.scan) : undefined);
@@ -82,7 +91,7 @@ export class ScanCache {
   /** Like `hideScans`, for every scan in memory and the stored history, read or not. */
   hideAllScans(): () => void {
     this.clearCount += 1;
-    const restoreScans = this.hideScans([...this.scanStates.keys()]);
+    const restoreScans = this.hideScans(this.listScanIds());
     return () => {
       this.clearCount -= 1;
       restoreScans();
@@ -97,11 +106,11 @@ export class ScanCache {
   private computeHistoryState(): HistoryState {
     const { status, summaries, unreadableCount } = this.storedHistory;
     const changed = sortNewestFirst(
-      [...this.changedSummaries.values()].filter(({ id }) => !this.isDeleted(id)),
+      [...this.changedSummaries.values()].filter(({ id }) => !this.isHidden(id)),
     );
     if (this.clearCount > 0) return { status, summaries: changed, unreadableCount: 0 };
     const unchanged = summaries.filter(
-      ({ id }) => !this.changedSummaries.has(id) && !this.isDeleted(id),
+      ({ id }) => !this.changedSummaries.has(id) && !this.isHidden(id),
     );
     return { status, summaries: mergeNewestFirst(changed, unchanged), unreadableCount };
   }

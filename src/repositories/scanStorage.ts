@@ -38,7 +38,14 @@ export function listStoredScanIds(keys: readonly string[]): StoredScanIds {
 
 /** The stored form of scans: records, markers, secrets and directories. Callers order the calls. */
 export class ScanStorage {
+  private readonly removedIds = new Set<string>();
+
   constructor(private readonly stores: DeviceStores) {}
+
+  /** True once a deletion of the scan has committed. Nothing may be stored for it afterwards. */
+  isRemoved(id: string): boolean {
+    return this.removedIds.has(id);
+  }
 
   readScan(id: string): Promise<ReadResult<Scan>> {
     return readRecord(this.stores.keyValueStore, RECORD_PREFIX + id, SCAN_FORMAT);
@@ -70,6 +77,10 @@ export class ScanStorage {
     return this.stores.fileStore.importFile(sourceUri, path);
   }
 
+  deleteTemporaryFile(uri: string): Promise<void> {
+    return this.stores.fileStore.deleteTemporaryFile(uri);
+  }
+
   /** Lists the ids of the scans that have a directory. */
   listDirectoryIds(): Promise<string[]> {
     return this.stores.fileStore.listEntries(SCANS_DIRECTORY);
@@ -79,6 +90,7 @@ export class ScanStorage {
   async removeRecords(ids: readonly string[]): Promise<void> {
     if (ids.length === 0) return;
     await this.stores.keyValueStore.multiRemove(ids.map((id) => RECORD_PREFIX + id));
+    ids.forEach((id) => this.removedIds.add(id));
   }
 
   /** Deletes the directory, secret and markers of a scan that has no record. */

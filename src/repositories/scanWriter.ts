@@ -47,6 +47,7 @@ export class ScanWriter {
   importFile({ sourceUri, path }: FileImport): Promise<void> {
     this.importedPaths.add(path);
     return this.queue.enqueueTask(async () => {
+      if (this.storage.isRemoved(this.id)) return this.storage.deleteTemporaryFile(sourceUri);
       await this.ensureDirtyMarker();
       await this.storage.importFile(sourceUri, path);
     });
@@ -60,7 +61,7 @@ export class ScanWriter {
 
   private async writeLatestScan(): Promise<void> {
     const scan = this.latestScan;
-    if (scan === null || scan === this.storedScan) return;
+    if (scan === null || scan === this.storedScan || this.storage.isRemoved(this.id)) return;
     await this.ensureDirtyMarker();
     if (this.unstoredSecret !== null) {
       await this.storage.writeSecret(this.id, this.unstoredSecret);

@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** In UTF-16 code units. */
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 const ELLIPSIS = '…';
 
 /** Joins the words of `text` with single spaces, stopping once the result exceeds a title. */

@@ -109,6 +109,17 @@ describe.each([
     expect(listStoredNames(device)).toEqual(storedNames);
   });
 
+  it('keeps an update and a file that arrive during a deletion that fails', async () => {
+    failOperations(device.keyValueStore, ({ method }) => method === 'multiRemove');
+    await Promise.allSettled([
+      deleteScan(),
+      importFile(device, 'a', 'crop.jpg'),
+      device.repository.updateScan('a', createPatch({ imagePath: 'scans/a/crop.jpg' })),
+    ]);
+    device = await restartDevice(device);
+    expect([...device.fileStore.files.keys()]).toEqual(['scans/a/crop.jpg']);
+  });
+
   it.each(['fileStore', 'secretStore'] as const)(
     'reports a failure of the %s and completes at the next start-up',
     async (storeName) => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { ScanSimulation, type Step } from '@/testing/scanSimulation';
 
 const SEED = 20260314;
-const RUN_COUNT = 500;
+const RUN_COUNT = 1000;
 
 const scanIndex = fc.nat({ max: 5 });
 const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(

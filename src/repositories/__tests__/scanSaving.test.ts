@@ -150,6 +150,17 @@ describe('updateScan', () => {
     expect([...device.fileStore.files.keys()]).toEqual([pdfPath]);
   });
 
+  it('deletes a file that is dropped during the write of an earlier update', async () => {
+    const unblock = blockOperations(device.keyValueStore, ({ isWrite }) => isWrite);
+    const pdfPath = await importFile(device, 'a', '1/Menu.pdf');
+    const firstUpdate = device.repository.updateScan('a', createPatch({ pdfPath }));
+    await flushMicrotasks();
+    const secondUpdate = device.repository.updateScan('a', createPatch({ pdfPath: null }));
+    unblock();
+    await Promise.all([firstUpdate, secondUpdate]);
+    expect([...device.fileStore.files.keys()]).toEqual(['scans/a/photo.jpg']);
+  });
+
   it('keeps a dropped file while the stored record refers to it', async () => {
     device.keyValueStore.failWrites();
     const update = device.repository.updateScan('a', createPatch({ imagePath: null, pages: [] }));
