@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { drawCodePicture } from './drawCodePicture';
+import { drawCoinPicture } from './drawCoinPicture';
 import { renderOnTable } from './drawing/table';
 import { drawProductPhoto } from './drawProductPhoto';
 import { drawTextPage } from './drawTextPage';
@@ -67,6 +68,7 @@ const PICTURES = {
   'qr-contact.jpg': () => drawCafeCard(SAMPLE_QR_CONTENTS.contact, 'Ada Testwell', 'Head baker'),
   'product-photo.jpg': () => drawProductPhoto(getProductDefinition(SAMPLE_BARCODES.featured)),
   'text-page.jpg': drawTextPage,
+  'coins.jpg': drawCoinPicture,
   'empty-table.jpg': () => renderOnTable('').jpeg().toBuffer(),
 };
 
