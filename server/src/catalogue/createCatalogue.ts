@@ -6,6 +6,7 @@ import { buildImageUrl, selectImage } from './images/imageRepository';
 import { selectOffersByGtin } from './offerRepository';
 import { selectGtinByUniqueName, selectProduct, type ProductRow } from './productRepository';
 import { foldText } from './search/foldText';
+import { searchOffers } from './search/searchOffers';
 import { listCatalogueGtins } from './values/barcode';
 
 /** Stored nutrient amounts are per this many grams or millilitres. */
@@ -72,7 +73,8 @@ export function createCatalogue({ database, offerMaxAgeDays }: CatalogueOptions)
 
   async function findOffersByLabel(label: string): Promise<Offer[]> {
     const gtin = await selectGtinByUniqueName(database, foldText(label));
-    return gtin === null ? [] : selectOffersByGtin(database, gtin, offerMaxAgeDays);
+    const offers = gtin === null ? [] : await selectOffersByGtin(database, gtin, offerMaxAgeDays);
+    return offers.length > 0 ? offers : searchOffers(database, label, offerMaxAgeDays);
   }
 
   return {

@@ -7,6 +7,7 @@ import { readOffCsv, readOffJsonl } from './formats/openFoodFacts';
 import { readUsdaDirectory } from './formats/usda';
 import type { DownloadPolicy } from './images/downloadImage';
 import { downloadMissingImages } from './images/downloadMissingImages';
+import { assignPendingImages } from './images/imageRepository';
 import { importImageDirectory } from './images/importImageDirectory';
 import type { ImportInput, InputOptions } from './import/importOptions';
 import { importOffers, importProducts } from './import/importRecords';
@@ -67,10 +68,13 @@ async function importRecordFile(
   }
   await optimiseCatalogue(session);
 
+  let imageCount = await assignPendingImages(database);
   if (downloadPolicy !== undefined) {
     const imageUrls = streamMissingImageUrls(session, isFeed ? 'staged_offers' : 'staged_products');
-    const imageCount = await downloadMissingImages(database, imageUrls, downloadPolicy, report);
-    report.reportProgress(`Downloaded ${imageCount} images`);
+    imageCount += await downloadMissingImages(database, imageUrls, downloadPolicy, report);
+  }
+  if (imageCount > 0 || downloadPolicy !== undefined) {
+    report.reportProgress(`Added ${imageCount} images`);
     await indexNewImages(job);
   }
   return counts;

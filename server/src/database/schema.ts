@@ -34,6 +34,13 @@ interface ProductTable {
   data_sources: Generated<string[]>;
 }
 
+/** An imported image whose barcode no product has yet. */
+interface PendingImageTable {
+  gtin: string;
+  image_id: string;
+  data_source: string | null;
+}
+
 interface RetailerTable {
   id: GeneratedAlways<number>;
   name: string;
@@ -41,6 +48,7 @@ interface RetailerTable {
   key: string;
   /** The time of the last feed import, which applies to all of the retailer's offers. */
   refreshed_at: Date;
+  offer_count: number;
 }
 
 interface OfferTable {
@@ -70,6 +78,7 @@ interface OfferTermTable {
 export interface DatabaseSchema {
   images: ImageTable;
   products: ProductTable;
+  pending_images: PendingImageTable;
   retailers: RetailerTable;
   offers: OfferTable;
   offer_terms: OfferTermTable;

@@ -67,9 +67,10 @@ export function rejectDuplicateOffers(session: ImportSession): Promise<RejectedR
 /** Registers the staged retailers, marks them as refreshed now, and returns their ids. */
 async function refreshRetailers(session: ImportSession): Promise<number[]> {
   const { rows } = await session.query<{ id: number }>(`
-    INSERT INTO retailers (key, name, refreshed_at)
-    SELECT retailer_key, min(data_source), now() FROM staged_offers GROUP BY retailer_key
-    ON CONFLICT (key) DO UPDATE SET name = excluded.name, refreshed_at = excluded.refreshed_at
+    INSERT INTO retailers (key, name, refreshed_at, offer_count)
+    SELECT retailer_key, min(data_source), now(), count(*) FROM staged_offers GROUP BY retailer_key
+    ON CONFLICT (key) DO UPDATE
+    SET name = excluded.name, refreshed_at = now(), offer_count = excluded.offer_count
     RETURNING id`);
   await session.query(`
     CREATE TEMPORARY VIEW feed_offers AS

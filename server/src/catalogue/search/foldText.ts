@@ -1,5 +1,5 @@
 /** Decomposition can lengthen a text, and an index entry is limited to about 2,700 bytes. */
-const MAX_FOLDED_LENGTH = 600;
+export const MAX_FOLDED_LENGTH = 600;
 
 /** Letters that Unicode decomposition leaves unchanged. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
