@@ -24,6 +24,18 @@ const SYMBOLOGY_BY_ML_KIT_FORMAT = new Map([
   [4096, 'aztec'],
 ]);
 
+/** On iOS, the live scanner reports these three symbologies by their AVFoundation names. */
+const SYMBOLOGY_BY_AV_FOUNDATION_TYPE = new Map([
+  ['org.iso.PDF417', 'pdf417'],
+  ['org.iso.Code39', 'code39'],
+  ['Codabar', 'codabar'],
+]);
+
+function getSymbology(type: CameraEvent['type']): string | undefined {
+  if (typeof type === 'number') return SYMBOLOGY_BY_ML_KIT_FORMAT.get(type);
+  return SYMBOLOGY_BY_AV_FOUNDATION_TYPE.get(type) ?? type;
+}
+
 /** Android's live scanner converts a missing value to the string "null". */
 function hasContent(value: string | null | undefined): value is string {
   return typeof value === 'string' && value !== '' && value !== 'null';
@@ -31,7 +43,7 @@ function hasContent(value: string | null | undefined): value is string {
 
 /** Normalises a camera event. Returns null if it has no content or an unknown numeric type. */
 export function readCameraEvent({ type, data, raw }: CameraEvent): ScannedCode | null {
-  const symbology = typeof type === 'string' ? type : SYMBOLOGY_BY_ML_KIT_FORMAT.get(type);
+  const symbology = getSymbology(type);
   // On Android, `data` is display text that omits parts of Wi-Fi and other structured codes.
   const content = [raw, data].find(hasContent);
   if (symbology === undefined || content === undefined) return null;

@@ -23,13 +23,17 @@ const SECRET_CODE_START = new RegExp(
 );
 
 /** Captures `://user` before a password. Digits that end the authority are a port instead. */
-const URL_PASSWORD = /(:[/\\]{2}[^\s:/?#[]*):(?!\d{1,5}(?:[/?#;\s]|$))[^\r\n]*?@(?:[^\s/;@]*@)*/g;
+const URL_PASSWORD = /(:[/\\]{2}[^\s:;/?#[]*):(?!\d{1,5}(?:[/?#;\s]|$))[^\r\n]*?@(?:[^\s/;@]*@)*/g;
 
 /** The extent of a secret in free text is unknown, so everything after its code's start is cut. */
 function removeEmbeddedSecrets(text: string): string {
-  const match = SECRET_CODE_START.exec(text);
-  const keptText = match === null ? text : `${text.slice(0, match.index + match[0].length)}…`;
-  return keptText.replace(URL_PASSWORD, '$1@');
+  // vCard and iCalendar can fold a line in the middle of a secret.
+  const unfoldedText = /^\s*BEGIN:/i.test(text) ? text.replace(/\r?\n[ \t]/g, '') : text;
+  const match = SECRET_CODE_START.exec(unfoldedText);
+  const keptText =
+    match === null ? unfoldedText : `${unfoldedText.slice(0, match.index + match[0].length)}…`;
+  const redactedText = keptText.replace(URL_PASSWORD, '$1@');
+  return redactedText === unfoldedText ? text : redactedText;
 }
 
 /** Codes with a secret field are rebuilt from their other fields, so that no stray part remains. */

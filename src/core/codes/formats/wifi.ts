@@ -32,8 +32,7 @@ function getSecurity(networkType: string, hasCredentials: boolean): WifiSecurity
 
 /** Tests whether the value of `key` has absorbed the password field of a malformed code. */
 function containsPasswordField(fields: readonly KeyValueField[], key: string): boolean {
-  const hasPasswordField = fields.some((field) => field.key === 'P');
-  return !hasPasswordField && MISPLACED_PASSWORD_KEY.test(getEscapedFieldValue(fields, key));
+  return MISPLACED_PASSWORD_KEY.test(getEscapedFieldValue(fields, key));
 }
 
 /** Parses the part of a code after `WIFI:`. Returns null if it has no usable SSID. */
