@@ -5,12 +5,13 @@ import { RequestError } from '../requestError';
 import type { WorkerPool } from '../workers/workerPool';
 import { findApertiumSteps } from './apertium/findApertiumSteps';
 import { listBergamotSteps } from './bergamot/modelFiles';
-import { detectSourceLanguage } from './detectSourceLanguage';
+import type { DetectionInput } from './detectionTask';
 import { formatDirection, type TranslationStep } from './engine';
 import { findRoutes, isRouteApproximate } from './findRoutes';
 import type { TranslationInput } from './translationTask';
 
-const TASK_URL = new URL('./translationTask.ts', import.meta.url);
+const DETECTION_TASK_URL = new URL('./detectionTask.ts', import.meta.url);
+const TRANSLATION_TASK_URL = new URL('./translationTask.ts', import.meta.url);
 
 interface TranslatorOptions {
   pool: WorkerPool;
@@ -50,11 +51,21 @@ export async function createTranslator({
     .map((route) => ({ from: route.from, to: route.to, isApproximate: isRouteApproximate(route) }))
     .sort((left, right) => formatDirection(left).localeCompare(formatDirection(right)));
 
+  function detectSourceLanguage(
+    text: string,
+    to: string,
+    signal: AbortSignal,
+  ): Promise<string | null> {
+    const sourceLanguages = languagePairs.filter((pair) => pair.to === to).map(({ from }) => from);
+    const input = { text, to, candidates: [to, ...sourceLanguages] };
+    return pool.runTask<DetectionInput, string | null>(DETECTION_TASK_URL, input, signal);
+  }
+
   return {
     listLanguagePairs: () => languagePairs,
 
     async translateText({ text, from: requestedLanguage, to }, signal) {
-      const from = requestedLanguage ?? detectSourceLanguage(text);
+      const from = requestedLanguage ?? (await detectSourceLanguage(text, to, signal));
       if (from === null) {
         throw new RequestError('undetected_language', 'Cannot detect the language; set `from`.');
       }
@@ -68,7 +79,11 @@ export async function createTranslator({
         );
       }
       const input = { text, route };
-      const translated = await pool.runTask<TranslationInput, string>(TASK_URL, input, signal);
+      const translated = await pool.runTask<TranslationInput, string>(
+        TRANSLATION_TASK_URL,
+        input,
+        signal,
+      );
       return { translated, from, isApproximate: isRouteApproximate(route) };
     },
   };

@@ -5,7 +5,7 @@ import type { Route } from './findRoutes';
 import { translatePreservingFormat } from './text/translatePreservingFormat';
 
 /** Cancellation is checked between batches; a larger batch is faster in Bergamot. */
-const BATCH_SEGMENT_COUNT = 16;
+const BATCH_SEGMENT_COUNT = 32;
 
 export interface TranslationInput {
   text: string;

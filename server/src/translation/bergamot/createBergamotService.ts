@@ -10,12 +10,12 @@ const DECODER_CONFIG = {
   'word-penalty': 0,
   'cpu-threads': 0,
   'skip-cost': true,
-  alignment: 'soft',
   quiet: true,
   'quiet-translation': true,
   'max-length-break': 128,
   'max-length-factor': 2,
-  'mini-batch-words': 1024,
+  // Small batches waste less time on padding, and have a shorter vocabulary shortlist.
+  'mini-batch-words': 256,
   workspace: 128,
 };
 

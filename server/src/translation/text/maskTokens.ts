@@ -2,7 +2,8 @@ import { PROTECTED_TOKENS } from './protectedTokens';
 
 /** Both engines copy `X1` as they would a name. Such a word in the input is itself masked. */
 const PLACEHOLDER = /( ?)X(\d+)( ?)/gi;
-const SHORT_INTEGER = /^\d{1,4}$/;
+const SHORT_NUMBER = /^\d{1,4}(?:[.,:]\d{1,3})?$/;
+const PLACEHOLDER_OR_NUMBER = /X\d+|\d+(?:[.,:]\d+)*/gi;
 
 interface MaskedToken {
   text: string;
@@ -21,6 +22,17 @@ function isAlphanumeric(character: string | undefined): boolean {
   return /[\p{L}\p{N}]/u.test(character ?? '');
 }
 
+/** Bergamot localises separators: it writes 1.5 as 1,5. */
+function restoreSeparators(translation: string, sourceValues: string[]): string {
+  const normaliseValue = (value: string) => value.replaceAll(',', '.');
+  return translation.replace(
+    PLACEHOLDER_OR_NUMBER,
+    (value) =>
+      sourceValues.find((sourceValue) => normaliseValue(sourceValue) === normaliseValue(value)) ??
+      value,
+  );
+}
+
 function containsAll(values: string[], expectedValues: string[]): boolean {
   const countValue = (list: string[], value: string) =>
     list.filter((item) => item === value).length;
@@ -30,14 +42,14 @@ function containsAll(values: string[], expectedValues: string[]): boolean {
 }
 
 /**
- * Replaces the protected tokens of `segment` with placeholders. Short integers govern plurals and
- * dates, so the translation is better if `shouldMaskIntegers` is false.
+ * Replaces the protected tokens of `segment` with placeholders. Short numbers govern plurals, dates
+ * and times, so the translation is better if `shouldMaskNumbers` is false.
  */
-export function maskTokens(segment: string, shouldMaskIntegers: boolean): MaskedSegment {
+export function maskTokens(segment: string, shouldMaskNumbers: boolean): MaskedSegment {
   const tokens: MaskedToken[] = [];
   const expectedValues: string[] = [];
   const text = segment.replace(PROTECTED_TOKENS, (token: string, _, offset: number) => {
-    if (!shouldMaskIntegers && SHORT_INTEGER.test(token)) {
+    if (!shouldMaskNumbers && SHORT_NUMBER.test(token)) {
       expectedValues.push(token);
       return token;
     }
@@ -49,8 +61,9 @@ export function maskTokens(segment: string, shouldMaskIntegers: boolean): Masked
     return `${isPaddedBefore ? ' ' : ''}${placeholder}${isPaddedAfter ? ' ' : ''}`;
   });
 
-  function unmask(translation: string): string | null {
-    const values = translation.toUpperCase().match(/X?\d+/g) ?? [];
+  function unmask(rawTranslation: string): string | null {
+    const translation = restoreSeparators(rawTranslation, expectedValues);
+    const values = translation.toUpperCase().match(PLACEHOLDER_OR_NUMBER) ?? [];
     const placeholderCount = values.filter((value) => value.startsWith('X')).length;
     if (placeholderCount !== tokens.length || !containsAll(values, expectedValues)) return null;
     return translation.replace(PLACEHOLDER, (match, spaceBefore, number, spaceAfter) => {

@@ -12,7 +12,7 @@ const TOKEN_PATTERNS = {
   domainOrFileName: String.raw`${WORD_START}(?:[\w\-]{1,63}\.){1,8}(?:[a-z]{2,6}|COM|ORG|NET)(?!\p{L})(?:\/${URL_TAIL}?)?`,
   handleOrHashtag: String.raw`[@#]${WORD_CHARACTER}+`,
   markupTag: String.raw`<\/?\w+\/?>`,
-  overlongWord: String.raw`${WORD_CHARACTER}{40,}`,
+  overlongWord: String.raw`(?<!\S)\S{40,}`,
   identifier: String.raw`${WORD_START}\p{Script=Latin}+[\d_]${WORD_CHARACTER}*`,
   wordWithUnknownLetter: String.raw`${WORD_START}[${KNOWN_LETTERS}]*(?![${KNOWN_LETTERS}])\p{Script=Latin}+`,
   currencyWithCountry: String.raw`${WORD_START}[A-Z]{1,2}\$`,

@@ -52,7 +52,7 @@ function joinParts(parts: TextPart[], translations: Map<string, string>): string
 
 /**
  * Translates `text`, and keeps its layout, letter case and protected tokens. A segment whose
- * translation fails verification is retried with its integers masked too, and last as the
+ * translation fails verification is retried with its numbers masked too, and last as the
  * fragments between its tokens, which reads worse but cannot alter a token.
  */
 export async function translatePreservingFormat(
@@ -65,10 +65,10 @@ export async function translatePreservingFormat(
   const listPendingSegments = () =>
     listTranslatableTexts(parts).filter((segment) => !translations.has(segment));
 
-  for (const shouldMaskIntegers of [false, true]) {
+  for (const shouldMaskNumbers of [false, true]) {
     const attempts = listPendingSegments().map((segment) => ({
       segment,
-      masked: maskTokens(segment, shouldMaskIntegers),
+      masked: maskTokens(segment, shouldMaskNumbers),
     }));
     const inputs = attempts.map(({ masked }) => masked.text);
     const outputs = await translatePlainSegments(inputs, language, translateBatch);
