@@ -2,7 +2,6 @@ import type { ScannedCode } from '../codes/codePayload';
 import { decodeRuns } from './decodeRuns';
 import { measureRunWidths, sharpenProfile } from './runWidths';
 import { sampleScanLines, type RgbaImage } from './scanLines';
-import { MIN_RUN_COUNT } from './symbolLayouts';
 
 /** Downscale larger pictures to this. An EAN-13 then needs about a sixth of the long edge. */
 export const DECODER_LONG_EDGE_PIXELS = 1024;
@@ -13,14 +12,23 @@ export const DECODER_JPEG_QUALITY = 0.9;
 /** The most common orientations come first. Each line is read in both directions. */
 const SCAN_ANGLES_DEGREES = [0, 90, 15, -15, 75, -75, 35, -35, 55, -55];
 
-const MIN_CONTRAST = 12;
-const MIN_SHARPENED_CONTRAST = 24;
-const SHARPENING_RADII = [1, 2];
+/** The attempts at each line: the first tolerates noise, and the others increasing blur. */
+const LINE_PASSES = [
+  { sharpeningRadius: 0, minRangeShare: 0.3 },
+  { sharpeningRadius: 0, minRangeShare: 0.1 },
+  { sharpeningRadius: 1, minRangeShare: 0.15 },
+  { sharpeningRadius: 2, minRangeShare: 0.1 },
+];
+
+/** Blur merges some of the 33 runs of a UPC-E, but a line with fewer than this has no barcode. */
+const MIN_RUN_COUNT_TO_CONTINUE = 20;
 
 const MIN_AGREEING_LINES = 2;
 
 /** A code needs this many times the votes of any similar code, which may be its true value. */
 const MIN_VOTE_RATIO = 4;
+
+const MAX_MISREAD_DIGITS = 4;
 
 interface Candidate {
   code: ScannedCode;
@@ -28,15 +36,14 @@ interface Candidate {
 }
 
 function decodeScanLine(profile: Float32Array): ScannedCode[] {
-  const runs = measureRunWidths(profile, MIN_CONTRAST);
-  // Blur merges some runs, but a line with far too few crosses no barcode.
-  if (runs.length < MIN_RUN_COUNT * 0.7) return [];
-  let codes = decodeRuns(runs);
-  for (const radius of SHARPENING_RADII) {
-    if (codes.length > 0) break;
-    codes = decodeRuns(measureRunWidths(sharpenProfile(profile, radius), MIN_SHARPENED_CONTRAST));
+  for (const { sharpeningRadius, minRangeShare } of LINE_PASSES) {
+    const samples = sharpeningRadius === 0 ? profile : sharpenProfile(profile, sharpeningRadius);
+    const runs = measureRunWidths(samples, minRangeShare);
+    if (runs.length < MIN_RUN_COUNT_TO_CONTINUE) break;
+    const codes = decodeRuns(runs);
+    if (codes.length > 0) return codes;
   }
-  return codes;
+  return [];
 }
 
 /** Tests whether two codes can be readings of one symbol, not two symbols in one picture. */
@@ -45,7 +52,7 @@ function areSimilar(left: ScannedCode, right: ScannedCode): boolean {
   const differenceCount = [...leftDigits].filter(
     (digit, index) => digit !== rightDigits[index],
   ).length;
-  return differenceCount <= 4;
+  return differenceCount <= MAX_MISREAD_DIGITS;
 }
 
 function selectAgreedCode(candidates: Candidate[]): ScannedCode | null {

@@ -44,7 +44,7 @@ export function* sampleScanLines(image: RgbaImage, angleDegrees: number): Genera
       // The green channel of the neighbours stands for their luminance.
       const centre = data[offset]! + data[offset + 1]! + data[offset + 2]!;
       const neighbours = data[offset + 1 - neighbourOffset]! + data[offset + 1 + neighbourOffset]!;
-      profile[sampleCount] = (centre + 1.5 * neighbours) / 6;
+      profile[sampleCount] = (centre / 3 + neighbours) / 3;
       sampleCount += 1;
     }
     yield profile.subarray(0, sampleCount);
