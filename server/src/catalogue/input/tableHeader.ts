@@ -20,6 +20,7 @@ interface HeaderPosition {
 /** "G:Sale Price" → "sale_price". */
 export function normaliseHeaderName(name: string): string {
   return name
+    .normalize('NFKC')
     .replaceAll('"', '')
     .trim()
     .toLowerCase()

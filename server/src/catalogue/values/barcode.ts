@@ -24,6 +24,7 @@ export function listCatalogueGtins(barcode: string): string[] {
 /** Removes the marks of a spreadsheet's text and number cells: '123, ="123", 123.0, 1.23E+2. */
 function removeCellFormatting(text: string): string {
   const scientificMatch = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i.exec(text);
+  if (/^\d{1,3}([.,]\d{3}){2,}$/.test(text)) return text.replace(/\D/g, '');
   if (scientificMatch === null) return text.replace(/^'|^="|"$|[.,]0{1,2}$/g, '');
   const [, firstDigit = '', fractionDigits = '', exponent] = scientificMatch;
   if (fractionDigits.length !== Number(exponent)) throw new RowError(ROUNDED_BARCODE_REASON, text);

@@ -14,6 +14,10 @@ const MAX_AMOUNTS = {
 const MAX_MACRONUTRIENT_SUM_G = 110;
 const MAX_SUGAR_TO_CARBOHYDRATE_RATIO = 1.1;
 const SUGAR_TOLERANCE_G = 1;
+const ENERGY_TOLERANCE_KCAL = 5;
+
+const KCAL_PER_G_OF_FAT = 9;
+const KCAL_PER_G_OF_PROTEIN = 4;
 
 const MAX_SERVING_QUANTITY = 5_000;
 
@@ -70,6 +74,12 @@ export function dropImpossibleAmounts(
     dropAmounts('fatG', 'carbohydrateG', 'proteinG', 'sugarG');
   } else if (sugarG !== null && sugarG > maxSugarG + SUGAR_TOLERANCE_G) {
     dropAmounts('sugarG');
+  }
+
+  const impliedKcal =
+    KCAL_PER_G_OF_FAT * (result.fatG ?? 0) + KCAL_PER_G_OF_PROTEIN * (result.proteinG ?? 0);
+  if (result.energyKcal !== null && result.energyKcal < impliedKcal / 2 - ENERGY_TOLERANCE_KCAL) {
+    dropAmounts('energyKcal');
   }
 
   if (droppedAmounts.length > 0) {
