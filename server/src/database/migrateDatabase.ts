@@ -2,10 +2,12 @@ import { Migrator, type Migration } from 'kysely';
 
 import type { QueryExecutor } from './connectDatabase';
 import { catalogueMigration } from './migrations/0001-catalogue';
+import { visualIndexMigration } from './migrations/0002-visual-index';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-catalogue': catalogueMigration,
+  '0002-visual-index': visualIndexMigration,
 };
 
 function createMigrator(database: QueryExecutor): Migrator {

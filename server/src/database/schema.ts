@@ -1,5 +1,7 @@
 import type { Generated, GeneratedAlways } from 'kysely';
 
+import type { VisualTables } from '../visual/index/visualTables';
+
 interface ImageTable {
   /** A hash of `bytes`, so the content at an id never changes. */
   id: string;
@@ -75,7 +77,7 @@ interface OfferTermTable {
   offer_count: number;
 }
 
-export interface DatabaseSchema {
+export interface DatabaseSchema extends VisualTables {
   images: ImageTable;
   products: ProductTable;
   pending_images: PendingImageTable;

@@ -1,0 +1,43 @@
+import { decodeImage } from '../images/decodeImage';
+import { describeImage, getDescriptorVersion, type Descriptor } from './appearance/describeImage';
+import { createPhotoTemplate, type Template } from './keypoints/alignPacks';
+import { loadImageNetworks } from './networks/imageNetworks';
+import { nameGenericItem, type GenericName } from './networks/nameGenericItem';
+import { readBarcode } from './readBarcode';
+import { readPackageWords, type PackageWord } from './text/readPackageWords';
+
+const PHOTO_LONG_EDGE = 1600;
+const TEXT_DETECTION_LONG_EDGE = 640;
+
+/** Everything that the search needs from a photo. It does not depend on the catalogue. */
+export interface PhotoAnalysis {
+  barcode: string | null;
+  words: PackageWord[];
+  descriptor: Descriptor;
+  descriptorVersion: string;
+  genericNames: GenericName[];
+  template: Template;
+}
+
+export async function analysePhoto(
+  imageBytes: Uint8Array,
+  modelDirectory: string,
+  checkCancellation: () => Promise<void>,
+): Promise<PhotoAnalysis> {
+  const image = await decodeImage(imageBytes, PHOTO_LONG_EDGE);
+  const barcode = await readBarcode(image);
+  await checkCancellation();
+  const words = await readPackageWords(image, TEXT_DETECTION_LONG_EDGE);
+  await checkCancellation();
+  const networks = await loadImageNetworks(modelDirectory);
+  const { descriptor, networkOutputs } = await describeImage(image, networks);
+  await checkCancellation();
+  return {
+    barcode,
+    words,
+    descriptor,
+    descriptorVersion: getDescriptorVersion(networks),
+    genericNames: nameGenericItem(networkOutputs.map(({ classLogits }) => classLogits)),
+    template: await createPhotoTemplate(image),
+  };
+}

@@ -1,0 +1,61 @@
+export type Colour = [red: number, green: number, blue: number];
+
+/** Keeps the chromaticity of dark pixels, which is mostly noise, near zero. */
+const DARKNESS_OFFSET = 60;
+
+export interface ColourAgreement {
+  /** Correlations from -1 to 1, which do not depend on exposure or on a colour cast. */
+  brightnessCorrelation: number;
+  chromaCorrelation: number;
+  /** The mean distance between the chromaticities. */
+  chromaError: number;
+}
+
+function computeBrightness([red, green, blue]: Colour): number {
+  return red + green + blue;
+}
+
+function computeRedness(colour: Colour): number {
+  return (colour[0] - colour[1]) / (computeBrightness(colour) + DARKNESS_OFFSET);
+}
+
+function computeYellowness(colour: Colour): number {
+  return ((colour[0] + colour[1]) / 2 - colour[2]) / (computeBrightness(colour) + DARKNESS_OFFSET);
+}
+
+function subtractMean(values: number[]): number[] {
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return values.map((value) => value - mean);
+}
+
+function computeCorrelation(
+  left: Colour[],
+  right: Colour[],
+  channels: ((colour: Colour) => number)[],
+): number {
+  let [covariance, leftVariance, rightVariance] = [0, 0, 0];
+  for (const channel of channels) {
+    const rightValues = subtractMean(right.map(channel));
+    subtractMean(left.map(channel)).forEach((leftValue, index) => {
+      covariance += leftValue * rightValues[index]!;
+      leftVariance += leftValue ** 2;
+      rightVariance += rightValues[index]! ** 2;
+    });
+  }
+  return covariance / Math.sqrt(leftVariance * rightVariance + Number.EPSILON);
+}
+
+/** Compares the colours at corresponding points of two images. */
+export function compareColours(left: Colour[], right: Colour[]): ColourAgreement {
+  const errors = left.map((colour, index) =>
+    Math.hypot(
+      computeRedness(colour) - computeRedness(right[index]!),
+      computeYellowness(colour) - computeYellowness(right[index]!),
+    ),
+  );
+  return {
+    brightnessCorrelation: computeCorrelation(left, right, [computeBrightness]),
+    chromaCorrelation: computeCorrelation(left, right, [computeRedness, computeYellowness]),
+    chromaError: errors.reduce((sum, error) => sum + error, 0) / errors.length,
+  };
+}

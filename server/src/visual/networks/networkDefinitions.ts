@@ -1,0 +1,92 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+/** The names of a layer's `.npy` files, without the extension. */
+export interface LayerFiles {
+  weights: string;
+  bias: string;
+}
+
+type BlockFiles = [LayerFiles, LayerFiles, LayerFiles];
+
+/** A network of inverted residual blocks, published as one `.npy` file per tensor. */
+export interface NetworkDefinition {
+  name: string;
+  weightDirectory: string;
+  /** The SHA-256 of the network's files, concatenated in the order of `listLayerFiles`. */
+  weightChecksum: string;
+  /** Block 0 is the stem. Each block has an expansion, a depthwise and a projection layer. */
+  blocks: BlockFiles[];
+  head: LayerFiles;
+  classifier: LayerFiles;
+  strideTwoBlocks: number[];
+  /** TensorFlow pads a stride-2 convolution by one pixel less at the top and left. */
+  hasTensorFlowPadding: boolean;
+  /** The blocks whose depthwise output is a graph output, in addition to the head's. */
+  featureBlocks: number[];
+  inputSize: number;
+  channelMeans: [number, number, number];
+  channelDeviations: [number, number, number];
+}
+
+const EFFICIENTNET_BLOCK_COUNT = 30;
+const MOBILENET_BLOCK_OFFSETS = [0, 5, 10, 16, 21, 27, 33, 38, 44, 50, 56, 61, 67, 73, 78, 84, 90];
+
+function nameEfficientNetLayer(prefix: string): LayerFiles {
+  return { weights: `${prefix}_w`, bias: `${prefix}_b` };
+}
+
+function nameMobileNetLayer(layerNumber: number): LayerFiles {
+  return { weights: `w${layerNumber}`, bias: `b${layerNumber}` };
+}
+
+export const NETWORK_DEFINITIONS: NetworkDefinition[] = [
+  {
+    name: 'efficientnet-lite4',
+    weightDirectory: 'efficientnet_fp16_nchw_optimized/weights',
+    weightChecksum: '8666de31f019dd00a7a457a529d0b2893ea2405bba1b265c3dfcbeb59aab650d',
+    blocks: Array.from({ length: EFFICIENTNET_BLOCK_COUNT }, (_, index) => [
+      nameEfficientNetLayer(`block${index}_conv0`),
+      nameEfficientNetLayer(`block${index}_conv1`),
+      nameEfficientNetLayer(`block${index}_conv2`),
+    ]),
+    head: nameEfficientNetLayer('conv0'),
+    classifier: nameEfficientNetLayer('dense0'),
+    strideTwoBlocks: [1, 5, 9, 21],
+    hasTensorFlowPadding: true,
+    featureBlocks: [5, 9, 12, 15, 18, 21, 25, 29],
+    inputSize: 256,
+    channelMeans: [127.5, 127.5, 127.5],
+    channelDeviations: [127.5, 127.5, 127.5],
+  },
+  {
+    name: 'mobilenet-v2',
+    weightDirectory: 'mobilenetv2_fp16_nchw_optimized/weights',
+    weightChecksum: '2d0441858e3cbb24fe23633d7624b1ed755ecf197f38143d7ddeada4cecb2fbe',
+    blocks: MOBILENET_BLOCK_OFFSETS.map((offset) => [
+      nameMobileNetLayer(offset),
+      nameMobileNetLayer(offset + 2),
+      nameMobileNetLayer(offset + 4),
+    ]),
+    head: nameMobileNetLayer(95),
+    classifier: nameMobileNetLayer(104),
+    strideTwoBlocks: [1, 3, 6, 13],
+    hasTensorFlowPadding: false,
+    featureBlocks: [3, 6, 8, 10, 13, 15, 16],
+    inputSize: 224,
+    channelMeans: [123.675, 116.28, 103.53],
+    channelDeviations: [58.395, 57.12, 57.375],
+  },
+];
+
+export function listLayerFiles({ blocks, head, classifier }: NetworkDefinition): string[] {
+  return [...blocks.flat(), head, classifier].flatMap(({ weights, bias }) => [weights, bias]);
+}
+
+export function getNetworkDirectory(modelDirectory: string): string {
+  return join(modelDirectory, 'visual');
+}
+
+export function hasImageNetworks(modelDirectory: string): boolean {
+  return existsSync(getNetworkDirectory(modelDirectory));
+}
