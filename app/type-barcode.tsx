@@ -1,0 +1,1 @@
+export { TypeBarcodeScreen as default } from '@/ui/scanner/TypeBarcodeScreen';

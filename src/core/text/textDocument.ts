@@ -1,0 +1,85 @@
+import { MAX_TEXT_LENGTH, type OcrResult } from '@siskin/contract';
+
+import type { TextScan } from '../scans/scanSchema';
+import { createScanTitle } from '../scans/scanTitle';
+
+export interface TextSelection {
+  start: number;
+  end: number;
+}
+
+/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function cutText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}
+
+export function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+/** Replaces the text. The title follows its first line. */
+export function setText(scan: TextScan, text: string): TextScan {
+  const firstLine = /\S.*/.exec(text)?.[0] ?? '';
+  return { ...scan, text, title: createScanTitle(firstLine) };
+}
+
+/** Replaces `selection` with as much of `insertion` as fits. Other text is never cut. */
+export function insertText(scan: TextScan, selection: TextSelection, insertion: string): TextScan {
+  const prefix = scan.text.slice(0, selection.start);
+  const suffix = scan.text.slice(selection.end);
+  const fittingText = cutText(insertion, MAX_TEXT_LENGTH - prefix.length - suffix.length);
+  const truncated = scan.truncated || fittingText.length < insertion.length;
+  return { ...setText(scan, prefix + fittingText + suffix), truncated };
+}
+
+export function appendText(scan: TextScan, addition: string): TextScan {
+  const end = scan.text.length;
+  const separator = end === 0 || addition === '' ? '' : '\n\n';
+  return insertText(scan, { start: end, end }, separator + addition);
+}
+
+function setPages(scan: TextScan, pages: TextScan['pages']): TextScan {
+  const isPending = pages.some((page) => page.status === 'pending');
+  const imagePath = pages[0]?.imagePath ?? null;
+  return { ...scan, pages, imagePath, status: isPending ? 'pending' : 'complete' };
+}
+
+export function addPage(scan: TextScan, imagePath: string): TextScan {
+  return setPages(scan, [...scan.pages, { imagePath, status: 'pending' }]);
+}
+
+export function removePage(scan: TextScan, imagePath: string): TextScan {
+  const otherPages = scan.pages.filter((page) => page.imagePath !== imagePath);
+  return setPages(scan, otherPages);
+}
+
+export function findPendingPage(scan: TextScan): TextScan['pages'][number] | undefined {
+  return scan.pages.find((page) => page.status === 'pending');
+}
+
+/** False while the scan consists only of a photo that has not produced any text. */
+export function hasEditableText(scan: TextScan): boolean {
+  const firstPage = scan.pages[0];
+  return scan.text !== '' || firstPage === undefined || firstPage.status === 'recognised';
+}
+
+/** Appends the result for the pending page at `imagePath` to the current, possibly edited, text. */
+export function applyOcrResult(scan: TextScan, result: OcrResult, imagePath: string): TextScan {
+  const pageText = result.text.trim();
+  const status = pageText === '' ? ('empty' as const) : ('recognised' as const);
+  const pages = scan.pages.map((page) =>
+    page.imagePath === imagePath ? { imagePath, status } : page,
+  );
+  const updatedScan = appendText(setPages(scan, pages), pageText);
+  return {
+    ...updatedScan,
+    sourceLang: scan.sourceLang ?? result.lang,
+    truncated: updatedScan.truncated || result.truncated,
+  };
+}
+
+export function editTranslation(scan: TextScan, translated: string): TextScan {
+  if (scan.translation === null) return scan;
+  return { ...scan, translation: { ...scan.translation, translated, isEdited: true } };
+}

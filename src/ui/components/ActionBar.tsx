@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, sizes, spacing } from '@/ui/theme';
+
+import { ButtonRow, type ButtonRowProps } from './ButtonRow';
+
+interface ActionBarProps extends ButtonRowProps {
+  onHeightChange?: (height: number) => void;
+}
+
+export function ActionBar({ onHeightChange, ...buttons }: ActionBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
+        style={[styles.bar, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.content}>
+          <ButtonRow {...buttons} />
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  bar: { borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.surface },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+}));

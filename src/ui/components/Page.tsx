@@ -1,0 +1,50 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/ui/theme';
+
+import { ActionBar } from './ActionBar';
+import type { ButtonRowProps } from './ButtonRow';
+
+interface PageProps {
+  /** The buttons of the bar at the bottom, which stays above the keyboard. */
+  actions?: ButtonRowProps;
+}
+
+/** A scrolling screen that keeps the caret of a focused field visible. */
+export function Page({ actions, children }: PropsWithChildren<PageProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [measuredBarHeight, setMeasuredBarHeight] = useState(0);
+  // Above the keyboard, the bar's padding for the home indicator is hidden.
+  const barHeightAboveKeyboard = actions ? Math.max(measuredBarHeight - insets.bottom, 0) : 0;
+  const paddingBottom = spacing.xl + (actions ? 0 : insets.bottom);
+
+  return (
+    <View style={styles.page}>
+      <KeyboardAwareScrollView
+        bottomOffset={barHeightAboveKeyboard + spacing.xl}
+        extraKeyboardSpace={actions ? -insets.bottom : 0}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {actions && <ActionBar {...actions} onHeightChange={setMeasuredBarHeight} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+});
