@@ -50,7 +50,6 @@ function createProduct({
   nutrition,
   pack,
 }: ProductDefinition): Product {
-  const gtin = barcode.padStart(14, '0');
   const [servingQty, servingUnit] = serving;
   const [
     calories = null,
@@ -61,10 +60,10 @@ function createProduct({
     sodiumMg = null,
   ] = (nutrition ?? []).map((amountPer100) => Math.round(amountPer100 * servingQty) / 100);
   return {
-    barcode: gtin,
+    barcode: barcode.padStart(14, '0'),
     name,
     brand,
-    imageUrl: pack === null ? null : `/images/${gtin}`,
+    imageUrl: pack === null ? null : `/images/${barcode}.jpg`,
     servingQty,
     servingUnit,
     calories,

@@ -37,7 +37,7 @@ export interface PackDesign {
 }
 
 /** Per 100 g or 100 ml. */
-export type NutritionFacts = [
+type NutritionFacts = [
   calories: number,
   fatG: number,
   carbsG: number,

@@ -18,7 +18,7 @@ const DIGIT_WIDTHS = [
 /** Bar widths suffer from blur and ink spread; they only separate 1 from 7 and 2 from 8. */
 const BAR_WIDTH_WEIGHT = 0.25;
 
-export type Parity = 'A' | 'B';
+type Parity = 'A' | 'B';
 
 export interface DigitMatch {
   digit: number;
