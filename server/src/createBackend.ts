@@ -48,10 +48,14 @@ export async function createBackend(config: ServerConfig, logger: Logger): Promi
     warmUpPlan: { moduleUrls, modelDirectory },
     logger,
   });
+  const closePools = (): Promise<unknown> => Promise.all([pool.close(), database.destroy()]);
   const [translator, visualSearch] = await Promise.all([
     createTranslator({ pool, modelDirectory, logger }),
     createVisualSearch({ pool, database, modelDirectory, logger }),
-  ]);
+  ]).catch(async (error: unknown) => {
+    await closePools();
+    throw error;
+  });
 
   const services: BackendServices = {
     catalogue: createCatalogue({ database, offerMaxAgeDays }),
@@ -73,7 +77,7 @@ export async function createBackend(config: ServerConfig, logger: Logger): Promi
     app: createHttpApp({ services, logger, rateLimitPerMinute, trustedProxies }),
     async close() {
       await visualSearch.close();
-      await Promise.all([pool.close(), database.destroy()]);
+      await closePools();
     },
   };
 }

@@ -1,8 +1,16 @@
 import { type Logger, pino } from 'pino';
 
-/** Creates a logger that writes JSON lines to standard output without blocking the event loop. */
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 200;
+
+/** Writes JSON lines to standard output in batches, which are also flushed when the process exits. */
 export function createLogger(level: string): Logger {
-  return pino({ level }, pino.destination({ sync: false }));
+  const destination = pino.destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+  return pino({ level }, destination);
 }
 
 export interface RedactedError {
