@@ -28,16 +28,19 @@ await runCommand(async () => {
     kinds: options.only ? [options.only] : MODEL_KINDS,
     modelDirectory,
   });
-  let installedCount = 0;
-  for await (const { name, errorMessage } of results) {
+  const installedKinds = new Set<ModelKind>();
+  for await (const { kind, name, errorMessage } of results) {
     if (errorMessage === null) {
       console.log(`Installed ${name}`);
-      installedCount += 1;
+      installedKinds.add(kind);
     } else {
       console.error(`Did not install ${name}: ${errorMessage}`);
       process.exitCode = 1;
     }
   }
-  if (installedCount > 0)
+  if (installedKinds.has('image-weights')) {
+    console.log('Run "npm run visual:index" to index the catalogue\'s images with the networks.');
+  }
+  if (installedKinds.size > 0)
     console.log(`Restart the server to load the models in ${modelDirectory}.`);
 });

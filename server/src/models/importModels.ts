@@ -54,7 +54,9 @@ async function* importImageWeights(options: ImportOptions): AsyncGenerator<Impor
 const IMPORTERS = { translation: importTranslationModels, 'image-weights': importImageWeights };
 
 /** Yields the result for each model as it completes. A failure does not stop the other models. */
-export async function* importModels(options: ImportOptions): AsyncGenerator<ImportResult> {
+export async function* importModels(
+  options: ImportOptions,
+): AsyncGenerator<ImportResult & { kind: ModelKind }> {
   const { sourceDirectory, kinds } = options;
   const availableKinds = kinds.filter(
     (kind) => sourceDirectory === undefined || existsSync(join(sourceDirectory, kind)),
@@ -64,9 +66,9 @@ export async function* importModels(options: ImportOptions): AsyncGenerator<Impo
   }
   for (const kind of availableKinds) {
     try {
-      yield* IMPORTERS[kind](options);
+      for await (const result of IMPORTERS[kind](options)) yield { kind, ...result };
     } catch (error) {
-      yield describeFailure(kind, error);
+      yield { kind, ...describeFailure(kind, error) };
     }
   }
 }
