@@ -1,6 +1,7 @@
 import type { Database } from '../database/connectDatabase';
 import { withImportSession, type ImportSession } from '../database/importSession';
-import { importReferencePhotos, updateVisualIndex } from '../visual/importVisualIndex';
+import { importReferencePhotos } from '../visual/importReferencePhotos';
+import { updateVisualIndex } from '../visual/updateVisualIndex';
 import { readAwinFeed } from './formats/awin';
 import { readMerchantFeed } from './formats/merchant';
 import { readOffCsv, readOffJsonl } from './formats/openFoodFacts';
@@ -20,6 +21,10 @@ const PRODUCT_SOURCES = {
   usda: { readRecords: readUsdaDirectory, dataSource: 'USDA FoodData Central' },
 };
 const FEED_READERS = { merchant: readMerchantFeed, awin: readAwinFeed };
+const IMAGE_IMPORTERS = {
+  'product-images': importImageDirectory,
+  'reference-photos': importReferencePhotos,
+};
 
 export const IMPORT_FORMATS = [
   'off-jsonl',
@@ -89,20 +94,12 @@ export async function importCatalogue(options: ImportOptions): Promise<ImportSum
   const report = new ImportReport(options.onProgress);
   const job = { ...options, report };
 
-  switch (format) {
-    case 'reference-photos': {
-      const { productCount, photoCount, skippedCount } = await importReferencePhotos(options);
-      report.reportProgress(`Indexed ${photoCount} photos of ${productCount} products`);
-      return { ...report.createSummary({ addedCount: productCount }), skippedCount };
-    }
-    case 'product-images': {
-      const counts = await importImageDirectory(database, job, options.dataSource ?? null);
-      await indexNewImages(job);
-      return report.createSummary(counts);
-    }
-    default:
-      return report.createSummary(
-        await withImportSession(database, (session) => importRecordFile(session, format, job)),
-      );
+  if (format === 'product-images' || format === 'reference-photos') {
+    const counts = await IMAGE_IMPORTERS[format](database, job, options.dataSource ?? null);
+    await indexNewImages(job);
+    return report.createSummary(counts);
   }
+  return report.createSummary(
+    await withImportSession(database, (session) => importRecordFile(session, format, job)),
+  );
 }

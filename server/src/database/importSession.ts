@@ -24,6 +24,8 @@ const COPY_ESCAPES: Record<string, string> = {
 function encodeCopyValue(value: CopyValue): string {
   if (value === null) return '\\N';
   if (typeof value !== 'string') return value instanceof Date ? value.toISOString() : String(value);
+  // Few values need escaping, and testing is several times faster than replacing.
+  if (!/[\\\t\n\r]/.test(value)) return value;
   return value.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character] ?? character);
 }
 

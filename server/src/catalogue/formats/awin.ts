@@ -29,11 +29,9 @@ export async function* readAwinFeed(input: ImportInput): AsyncGenerator<OfferRec
     const offer = input.report.parseRow(lineNumber, () => {
       if (/^(?:0|no|false)$/i.test(values.isForSale)) throw new RowError('not for sale');
       const item = {
-        ...values,
+        fields: values,
         lineNumber,
         retailer: input.retailer ?? values.merchant,
-        salePrice: '',
-        saleDates: '',
         deliveryPrices: [values.deliveryCost],
       };
       return parseFeedItem(item, input);

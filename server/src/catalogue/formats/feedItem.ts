@@ -17,9 +17,7 @@ const NEW_CONDITIONS = new Set('|new|brand new|neu|neuf|nieuw|novo|nowy|nuevo|nu
 const FREE_DELIVERY_PATTERN = /^free(?: (?:delivery|shipping))?$/i;
 
 /** The texts of one item of any feed format. A field that is absent is the empty string. */
-export interface FeedItem {
-  lineNumber: number;
-  retailer: string;
+export interface FeedFields {
   id: string;
   title: string;
   link: string;
@@ -30,8 +28,14 @@ export interface FeedItem {
   availability: string;
   price: string;
   currency: string;
-  salePrice: string;
-  saleDates: string;
+  salePrice?: string;
+  saleDates?: string;
+}
+
+interface FeedItem {
+  lineNumber: number;
+  retailer: string;
+  fields: FeedFields;
   /** The prices of the delivery services that apply. */
   deliveryPrices: string[];
 }
@@ -51,32 +55,35 @@ function addCondition(title: string, conditionText: string): string {
 }
 
 /** An offer with a faulty barcode is still found by its title. */
-function parseOptionalBarcode(item: FeedItem, { report }: ImportInput): string | null {
-  if (item.gtin === '') return null;
+function parseOptionalBarcode(
+  { fields, lineNumber }: FeedItem,
+  { report }: ImportInput,
+): string | null {
+  if (fields.gtin === '') return null;
   try {
     // A Merchant feed separates an item's several GTINs with commas.
-    return parseBarcode(item.gtin.replace(/(?<=\d{8}),\s*\d{8}.*/, ''));
+    return parseBarcode(fields.gtin.replace(/(?<=\d{8}),\s*\d{8}.*/, ''));
   } catch (error) {
     if (!(error instanceof RowError)) throw error;
-    report.addWarning(error.reason, item.lineNumber, error.value);
+    report.addWarning(error.reason, lineNumber, error.value);
     return null;
   }
 }
 
 function parseSale(
-  item: FeedItem,
+  fields: FeedFields,
   priceMinor: number,
   context: PriceContext,
 ): Pick<OfferRecord, 'salePriceMinor' | 'salePeriod'> {
   const noSale = { salePriceMinor: null, salePeriod: null };
-  if (item.salePrice === '') return noSale;
-  const { amountMinor, currency } = parsePrice('sale price', item.salePrice, context);
+  if (!fields.salePrice) return noSale;
+  const { amountMinor, currency } = parsePrice('sale price', fields.salePrice, context);
   if (currency !== context.currency) {
-    throw new RowError('the sale price is in another currency than the price', item.salePrice);
+    throw new RowError('the sale price is in another currency than the price', fields.salePrice);
   }
   // Shop systems write 0, or the regular price, for an item that is not on sale.
   if (amountMinor === 0 || amountMinor >= priceMinor) return noSale;
-  const salePeriod = item.saleDates === '' ? null : parseSalePeriod(item.saleDates);
+  const salePeriod = fields.saleDates ? parseSalePeriod(fields.saleDates) : null;
   return { salePriceMinor: amountMinor, salePeriod };
 }
 
@@ -99,38 +106,41 @@ function parseDelivery(item: FeedItem, context: PriceContext, input: ImportInput
 
 /** Validates `item`. Throws a `RowError` if it cannot be offered at a certain price. */
 export function parseFeedItem(item: FeedItem, input: ImportInput): OfferRecord {
+  const { fields } = item;
   const retailer = parseText(item.retailer);
   if (retailer === null) throw new RowError('no retailer; set --retailer');
-  const productName = parseText(item.title);
+  const productName = parseText(fields.title);
   if (productName === null) throw new RowError('no title');
-  const url = parseHttpUrl(item.link);
-  if (url === null) throw new RowError('the link is not an http(s) URL', item.link);
+  const url = parseHttpUrl(fields.link);
+  if (url === null) throw new RowError('the link is not an http(s) URL', fields.link);
 
   const { decimalSeparator } = input;
-  const { amountMinor, currency } = parsePrice('price', item.price, {
-    currency: item.currency || input.currency,
+  const { amountMinor, currency } = parsePrice('price', fields.price, {
+    currency: fields.currency || input.currency,
     decimalSeparator,
   });
-  if (amountMinor === 0) throw new RowError('the price is zero', item.price);
-  if (item.currency !== '' && item.currency.toUpperCase() !== currency) {
-    throw new RowError('the price contradicts the currency column', item.price);
+  if (amountMinor === 0) throw new RowError('the price is zero', fields.price);
+  if (fields.currency !== '' && fields.currency.toUpperCase() !== currency) {
+    throw new RowError('the price contradicts the currency column', fields.price);
   }
   const context = { currency, decimalSeparator };
+  const { salePriceMinor, salePeriod } = parseSale(fields, amountMinor, context);
 
   return {
     lineNumber: item.lineNumber,
     retailer,
-    sku: parseText(item.id) ?? url,
+    sku: parseText(fields.id) ?? url,
     productName,
-    title: addCondition(productName, item.condition),
-    brand: parseText(item.brand),
+    title: addCondition(productName, fields.condition),
+    brand: parseText(fields.brand),
     priceMinor: amountMinor,
-    ...parseSale(item, amountMinor, context),
+    salePriceMinor,
+    salePeriod,
     shippingMinor: parseDelivery(item, context, input),
     currency,
     url,
-    inStock: parseAvailability(item.availability),
+    inStock: parseAvailability(fields.availability),
     gtin: parseOptionalBarcode(item, input),
-    imageUrl: parseHttpUrl(item.imageLink),
+    imageUrl: parseHttpUrl(fields.imageLink),
   };
 }

@@ -44,7 +44,7 @@ export async function* readMerchantFeed(input: ImportInput): AsyncGenerator<Offe
     }
     const deliveryPrices = selectDeliveryPrices(shippingRates, country);
     const offer = report.parseRow(lineNumber, () =>
-      parseFeedItem({ ...values, lineNumber, retailer, deliveryPrices }, input),
+      parseFeedItem({ fields: values, lineNumber, retailer, deliveryPrices }, input),
     );
     if (offer !== null) yield offer;
   }

@@ -1,4 +1,4 @@
-import type { FeedItem } from './feedItem';
+import type { FeedFields } from './feedItem';
 
 /** The attribute names of a Google Merchant feed, in text and in RSS. */
 export const MERCHANT_ATTRIBUTES = {
@@ -14,7 +14,7 @@ export const MERCHANT_ATTRIBUTES = {
   currency: ['currency'],
   salePrice: ['sale_price'],
   saleDates: ['sale_price_effective_date'],
-} satisfies Partial<Record<keyof FeedItem, string[]>>;
+} satisfies Record<keyof FeedFields, string[]>;
 
 export type MerchantField = keyof typeof MERCHANT_ATTRIBUTES;
 

@@ -24,7 +24,9 @@ function parseShippingRate(text: string, declaredOrder: string[] | undefined): S
   if (!parts.slice(order.length).every((part) => /^\s*\d*\s*$/.test(part))) {
     throw new RowError('the shipping value has more parts than its header names', text);
   }
-  return Object.fromEntries(order.map((name, index) => [name, parts[index]?.trim()]));
+  const rate: ShippingRate = {};
+  for (const [index, name] of order.entries()) rate[name] = parts[index]?.trim();
+  return rate;
 }
 
 interface ShippingColumn {

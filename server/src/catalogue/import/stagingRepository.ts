@@ -66,5 +66,7 @@ export async function optimiseCatalogue(session: ImportSession): Promise<void> {
     SELECT gin_clean_pending_list('products_search_vector'),
       gin_clean_pending_list('offers_search_vector'),
       gin_clean_pending_list('offer_terms_trigrams')`);
-  await session.query('ANALYZE (SKIP_LOCKED) products, retailers, offers, offer_terms');
+  await session.query(`
+    ANALYZE (SKIP_LOCKED) products (gtin, folded_name, image_id), retailers,
+      offers (retailer_id, gtin), offer_terms (term)`);
 }
