@@ -2,9 +2,10 @@ import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 
 import type { Logger } from 'pino';
-import { Tinypool } from 'tinypool';
+import { kQueueOptions, Tinypool } from 'tinypool';
 
 import { RequestError } from '../requestError';
+import { FollowUpFirstQueue, type QueueOptions } from './followUpFirstQueue';
 import { TaskCancellation } from './taskCancellation';
 import type { WorkerPool } from './workerPool';
 import type { TaskRequest, TaskResponse, WarmUpPlan } from './workerProtocol';
@@ -49,7 +50,10 @@ export function createProcessPool({
     env: process.env as Record<string, string>,
     minThreads: workerCount,
     maxThreads: workerCount,
+    taskQueue: new FollowUpFirstQueue(),
   });
+  /** A signal identifies a request. Refusing its next task would waste the work already done. */
+  const signalsWithCompletedTask = new WeakSet<AbortSignal>();
   let isWarm = false;
   let isClosed = false;
   let restartTimer: NodeJS.Timeout | undefined;
@@ -112,10 +116,14 @@ export function createProcessPool({
   return {
     async runTask<Input, Output>(moduleUrl: URL, input: Input, signal: AbortSignal) {
       signal.throwIfAborted();
-      if (pool.queueSize >= workerCount * QUEUED_TASKS_PER_WORKER) {
+      const isFollowUp = signalsWithCompletedTask.has(signal);
+      if (!isFollowUp && pool.queueSize >= workerCount * QUEUED_TASKS_PER_WORKER) {
         throw new RequestError('queue_full', 'The task queue is full.');
       }
-      const response = await submitTask({ moduleUrl: moduleUrl.href, input }, signal);
+      const queueOptions: QueueOptions = { isFollowUp };
+      const request = { moduleUrl: moduleUrl.href, input, [kQueueOptions]: queueOptions };
+      const response = await submitTask(request, signal);
+      signalsWithCompletedTask.add(signal);
       if ('errorCode' in response) throw new RequestError(response.errorCode, response.message);
       return response.output as Output;
     },

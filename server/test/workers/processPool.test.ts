@@ -102,6 +102,16 @@ describe('the queue', () => {
     assert.deepEqual(await Promise.all(queuedTasks), [...queuedTasks.keys()]);
   });
 
+  it('runs the second task of a request before new requests, even when it is full', async () => {
+    const { signal } = new AbortController();
+    await runProbe({ action: 'echo', value: 'first step' }, signal);
+    const releaseWorker = await occupyWorker();
+    const tasks = [...fillQueue(), runProbe({ action: 'echo', value: 'second step' }, signal)];
+    const firstOutput = Promise.race(tasks);
+    await Promise.all([releaseWorker(), ...tasks]);
+    assert.equal(await firstOutput, 'second step');
+  });
+
   it('frees the slots of cancelled tasks while the worker is still busy', async () => {
     const releaseWorker = await occupyWorker();
     const controller = new AbortController();
