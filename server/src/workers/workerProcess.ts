@@ -3,8 +3,10 @@ import { readdirSync } from 'node:fs';
 import { constants, getPriority, setPriority } from 'node:os';
 import { setImmediate } from 'node:timers/promises';
 
+import { pino } from 'pino';
 import sharp from 'sharp';
 
+import { redactError } from '../logger';
 import { RequestError } from '../requestError';
 import type { WorkerTask } from './workerPool';
 import {
@@ -33,11 +35,21 @@ function lowerPriority(): void {
   for (const id of ids) setPriority(Number(id), niceness);
 }
 
+/** `process.exit` would wait for native work in progress. */
+function killSelf(): void {
+  process.kill(process.pid, 'SIGKILL');
+}
+
+/** Precedes the handlers of Node.js and Emscripten, which print the error's message. */
+function handleUncaughtError(error: unknown): void {
+  const logger = pino(pino.destination({ sync: true }));
+  logger.fatal({ error: redactError(error) }, 'Uncaught error in a worker.');
+  killSelf();
+}
+
 /** A worker lives exactly as long as the server, which may be draining after a group signal. */
 function bindLifetimeToServer(): void {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
-  // `process.exit` would wait for native work in progress.
-  const killSelf = (): boolean => process.kill(process.pid, 'SIGKILL');
   process.on('disconnect', killSelf);
   if (!process.connected) killSelf();
 }
@@ -62,6 +74,7 @@ async function checkCancellation(): Promise<void> {
   if (isCancelled) throw new Error('The task was cancelled.');
 }
 
+process.on('uncaughtException', handleUncaughtError).on('unhandledRejection', handleUncaughtError);
 bindLifetimeToServer();
 lowerPriority();
 sharp.concurrency(1);

@@ -12,6 +12,7 @@ export type Probe =
   | { action: 'refuse' }
   | { action: 'throw' }
   | { action: 'crash' }
+  | { action: 'throwUncaught'; message: string }
   | { action: 'spin'; startedPath: string; isCooperative: boolean };
 
 export interface WorkerDescription {
@@ -47,6 +48,8 @@ const runProbe: WorkerTask<Probe, unknown> = async (probe, checkCancellation) =>
       throw new RangeError('Out of range');
     case 'crash':
       return process.kill(process.pid, 'SIGKILL');
+    case 'throwUncaught':
+      return new Promise(() => void Promise.reject(new TypeError(probe.message)));
     case 'spin':
       writeFileSync(probe.startedPath, '');
       for (;;) if (probe.isCooperative) await checkCancellation();

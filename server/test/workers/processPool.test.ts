@@ -159,6 +159,18 @@ describe('a crashed worker', () => {
     await assert.rejects(runProbe({ action: 'crash' }), { code: 'unavailable' });
   });
 
+  it('reports an uncaught error without its message', async ({ mock }) => {
+    const { mock: writes } = mock.method(process.stdout, 'write');
+    await assert.rejects(runProbe({ action: 'throwUncaught', message: 'Private text' }));
+    const report = await waitUntil('the report is written', () =>
+      writes.calls
+        .map((call) => String(call.arguments[0]))
+        .find((text) => text.includes('"level"')),
+    );
+    assert.match(report, /TypeError/);
+    assert.doesNotMatch(report, /Private text/);
+  });
+
   it('leaves the queued tasks to a warmed-up replacement', async () => {
     const [, queuedTask] = await Promise.allSettled([
       runProbe({ action: 'crash' }),
