@@ -15,6 +15,7 @@ import {
 
 import { createOnnxSession, type InferenceSession } from '../onnx/loadOnnxRuntime';
 
+const ERROR_SEVERITY_LEVEL = 3;
 const AFFINE_OPERATORS = ['Mul', 'Add'];
 const HARD_SWISH_OPERATORS = ['Add', 'Clip', 'Mul', 'Div'];
 
@@ -118,6 +119,8 @@ export async function loadPaddleModel(
   fuseElementwiseNodes(graph);
   graph.output.push(...extraOutputNames.map((name) => create(ValueInfoProtoSchema, { name })));
   return createOnnxSession(toBinary(ModelProtoSchema, model), {
-    logSeverityLevel: 3,
+    logSeverityLevel: ERROR_SEVERITY_LEVEL,
+    // A memory pattern is kept for each input shape, and shapes rarely repeat.
+    enableMemPattern: false,
   });
 }

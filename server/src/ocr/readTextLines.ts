@@ -1,11 +1,15 @@
 import type { RgbImage } from '../images/decodeImage';
 import { detectTextRegions } from './detection/detectTextRegions';
-import { measureRegionAngle, measureRegionLength, reverseRegion } from './detection/textRegion';
-import { interpolatePoint, type Point } from './geometry';
-import { recogniseLine } from './recognition/recogniseLine';
+import {
+  findRegionCentre,
+  measureRegionAngle,
+  measureRegionLength,
+  reverseRegion,
+} from './detection/textRegion';
+import type { Point } from './geometry';
+import { isLegible, recogniseLine } from './recognition/recogniseLine';
 import { sampleLineImage } from './recognition/sampleLineImage';
-
-const MIN_CONFIDENCE = 0.5;
+import { selectLineTexts } from './recognition/selectLineTexts';
 
 /** A line that is steeper than this may run in either direction, so both are read. */
 const MAX_UNAMBIGUOUS_ANGLE = Math.PI / 3;
@@ -42,9 +46,14 @@ export async function readTextLines(
       const reversedReading = await recogniseLine(sampleLineImage(image, reverseRegion(region)));
       if (reversedReading.confidence > reading.confidence) reading = reversedReading;
     }
-    if (reading.confidence < MIN_CONFIDENCE) continue;
-    const centre = interpolatePoint(region.centreLine[0]!, region.centreLine.at(-1)!, 0.5);
-    lines.push({ ...reading, centre, width: measureRegionLength(region), height: region.height });
+    if (!isLegible(reading)) continue;
+    lines.push({
+      text: selectLineTexts([reading])[0]!,
+      confidence: reading.confidence,
+      centre: findRegionCentre(region),
+      width: measureRegionLength(region),
+      height: region.height,
+    });
   }
   return lines;
 }

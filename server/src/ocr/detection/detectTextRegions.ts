@@ -14,6 +14,10 @@ const NORMALISATION = { mean: [0.485, 0.456, 0.406], deviation: [0.229, 0.224, 0
 /** The model's input width and height must be multiples of this. */
 const MODEL_STRIDE = 32;
 
+/** The model needs about 250 bytes for each pixel, so a larger image is processed in bands. */
+const MAX_BAND_PIXEL_COUNT = 1_000_000;
+const BAND_OVERLAP = 2 * MODEL_STRIDE;
+
 export interface Detection {
   regions: TextRegion[];
   /** The direction of most lines, in radians. Text in this direction may be upside down. */
@@ -22,9 +26,32 @@ export interface Detection {
 
 let sessionPromise: Promise<InferenceSession> | undefined;
 
+async function computeTextProbabilities({
+  pixels,
+  width,
+  height,
+}: RgbImage): Promise<Float32Array> {
+  const session = await (sessionPromise ??= loadPaddleModel(paddleModels.detectionPath));
+  const bandCount = Math.ceil((width * height) / MAX_BAND_PIXEL_COUNT);
+  const bandHeight = Math.ceil(height / bandCount / MODEL_STRIDE) * MODEL_STRIDE;
+  const probabilities = new Float32Array(width * height);
+  for (let top = 0; top < height; top += bandHeight) {
+    const inputTop = Math.max(0, top - BAND_OVERLAP);
+    const inputBottom = Math.min(height, top + bandHeight + BAND_OVERLAP);
+    const band = {
+      pixels: pixels.subarray(3 * width * inputTop, 3 * width * inputBottom),
+      width,
+      height: inputBottom - inputTop,
+    };
+    const outputs = await session.run({ x: await createImageTensor(band, NORMALISATION) });
+    const bandProbabilities = outputs[session.outputNames[0]!]!.data as Float32Array;
+    probabilities.set(bandProbabilities.subarray(width * (top - inputTop)), width * top);
+  }
+  return probabilities;
+}
+
 /** Finds the text lines in `image`, which the detector sees scaled to about `longEdge` pixels. */
 export async function detectTextRegions(image: RgbImage, longEdge: number): Promise<Detection> {
-  const session = await (sessionPromise ??= loadPaddleModel(paddleModels.detectionPath));
   const scale = longEdge / Math.max(image.width, image.height);
   const scaleEdge = (edge: number): number =>
     Math.max(1, Math.round((edge * scale) / MODEL_STRIDE)) * MODEL_STRIDE;
@@ -33,8 +60,7 @@ export async function detectTextRegions(image: RgbImage, longEdge: number): Prom
     pipeline.resize(width, height, { fit: 'fill' }),
   );
 
-  const outputs = await session.run({ x: await createImageTensor(scaledImage, NORMALISATION) });
-  const probabilities = outputs[session.outputNames[0]!]!.data as Float32Array;
+  const probabilities = await computeTextProbabilities(scaledImage);
   const { regions, angle } = fitTextRegions(findComponents({ probabilities, width, height }));
 
   const [scaleX, scaleY] = [image.width / width, image.height / height];

@@ -1,4 +1,4 @@
-import { measureAngle, measureDistance, type Point } from '../geometry';
+import { interpolatePoint, measureAngle, measureDistance, type Point } from '../geometry';
 
 /** One line of text in an image, in pixels. It may be slanted or curved. */
 export interface TextRegion {
@@ -13,6 +13,19 @@ export function measureRegionLength({ centreLine }: TextRegion): number {
 
 export function measureRegionAngle({ centreLine }: TextRegion): number {
   return measureAngle(centreLine[0]!, centreLine.at(-1)!);
+}
+
+export function measureRegionAspectRatio(region: TextRegion): number {
+  return measureRegionLength(region) / region.height;
+}
+
+export function findRegionCentre({ centreLine }: TextRegion): Point {
+  const lastIndex = centreLine.length - 1;
+  return interpolatePoint(
+    centreLine[Math.floor(lastIndex / 2)]!,
+    centreLine[Math.ceil(lastIndex / 2)]!,
+    0.5,
+  );
 }
 
 /** Returns the same region, to be read upside down. */

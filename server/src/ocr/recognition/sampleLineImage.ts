@@ -1,5 +1,5 @@
 import type { RgbImage } from '../../images/decodeImage';
-import { measureRegionLength, type TextRegion } from '../detection/textRegion';
+import { measureRegionAspectRatio, type TextRegion } from '../detection/textRegion';
 import { interpolatePoint, measureAngle } from '../geometry';
 
 /** The input height of the recognition model. */
@@ -35,8 +35,8 @@ function addSample(
   }
 }
 
-export function measureLineImageWidth(region: TextRegion): number {
-  const width = (LINE_IMAGE_HEIGHT * measureRegionLength(region)) / region.height;
+function measureLineImageWidth(region: TextRegion): number {
+  const width = LINE_IMAGE_HEIGHT * measureRegionAspectRatio(region);
   return Math.max(MIN_LINE_IMAGE_WIDTH, Math.round(width));
 }
 
