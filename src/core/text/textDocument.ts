@@ -41,7 +41,9 @@ export function appendText(scan: TextScan, addition: string): TextScan {
 
 function setPages(scan: TextScan, pages: TextScan['pages']): TextScan {
   const isPending = pages.some((page) => page.status === 'pending');
-  const imagePath = pages[0]?.imagePath ?? null;
+  // A document from the clipboard has no photo until an added page gives text.
+  const firstRecognisedPage = pages.find((page) => page.status === 'recognised');
+  const imagePath = firstRecognisedPage?.imagePath ?? scan.imagePath;
   return { ...scan, pages, imagePath, status: isPending ? 'pending' : 'complete' };
 }
 
@@ -60,8 +62,7 @@ export function findPendingPage(scan: TextScan): TextScan['pages'][number] | und
 
 /** False while the scan consists only of a photo that has not produced any text. */
 export function hasEditableText(scan: TextScan): boolean {
-  const firstPage = scan.pages[0];
-  return scan.text !== '' || firstPage === undefined || firstPage.status === 'recognised';
+  return scan.imagePath === null || scan.pages.some((page) => page.status === 'recognised');
 }
 
 /** Appends the result for the pending page at `imagePath` to the current, possibly edited, text. */

@@ -12,7 +12,7 @@ export const coins = {
   addOne: 'Add one {{denomination}}',
   removeOne: 'Remove one {{denomination}}',
   countLabel: '{{denomination}} count: {{count}}',
-  markerLabel: 'Coin {{position, number}}: {{denomination}}. Correct',
+  markerLabel: 'Coin {{position, number}}: {{denomination}} ({{faceValue}})',
   correctionTitle: 'Which coin is this?',
   removeCoin: 'Not a coin',
   currencyTitle: 'Currency',

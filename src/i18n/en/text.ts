@@ -9,7 +9,7 @@ export const text = {
   editorLabel: 'Text',
   editorPlaceholder: 'Type or paste text',
   sourceLanguage: 'Language of the text',
-  changeLanguage: 'Language: {{language}}. Change',
+  changeLanguage: 'Changes the language of the text',
   unknownLanguage: 'Choose language',
   detected: 'Detected',
   wordCount_one: '{{count}} word',

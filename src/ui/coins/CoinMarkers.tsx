@@ -29,6 +29,7 @@ export function CoinMarkers({ scan, photoSize, onSelect }: CoinMarkersProps): Re
     const entry = DENOMINATIONS[scan.currency].find(
       (candidate) => candidate.valueMinor === valueMinor,
     );
+    const faceValue = entry ? formatFaceValue(entry.valueMinor, scan.currency) : '?';
     const position = {
       left: x * photoSize.width - diameter / 2,
       top: y * photoSize.height - diameter / 2,
@@ -41,6 +42,7 @@ export function CoinMarkers({ scan, photoSize, onSelect }: CoinMarkersProps): Re
         key={`${x} ${y}`}
         aria-label={t('coins.markerLabel', {
           position: index + 1,
+          faceValue,
           denomination: entry?.denomination ?? t('coins.unrecognised'),
         })}
         hitSlop={spacing.xs}
@@ -58,7 +60,7 @@ export function CoinMarkers({ scan, photoSize, onSelect }: CoinMarkersProps): Re
               !entry && styles.unrecognisedLabel,
             ]}
           >
-            {entry ? formatFaceValue(entry.valueMinor, scan.currency) : '?'}
+            {faceValue}
           </Typography>
         </View>
       </Touchable>

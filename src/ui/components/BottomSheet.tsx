@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View, useWindowDimensions } from 'react-native';
+import { BackHandler, Keyboard, Platform, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radii, sizes, spacing } from '@/ui/theme';
@@ -16,6 +16,15 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Keeps what is behind the sheet almost undimmed, such as the detected code. */
   hasLightBackdrop?: boolean;
+}
+
+/** A sibling of the navigator, so that VoiceOver ignores the screen behind it. */
+function Container({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View role="dialog" aria-modal style={useStyles().container}>
+      {children}
+    </View>
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -65,6 +74,7 @@ export function BottomSheet({
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -86,6 +96,7 @@ export function BottomSheet({
       accessibilityLabel={null}
       backdropComponent={hasLightBackdrop ? LightBackdrop : Backdrop}
       backgroundComponent={Background}
+      containerComponent={Container}
       handleComponent={Handle}
       onDismiss={handleDismiss}
       stackBehavior="push"
@@ -94,7 +105,6 @@ export function BottomSheet({
     >
       <BottomSheetScrollView>
         <View
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
@@ -106,6 +116,7 @@ export function BottomSheet({
 }
 
 const useStyles = createStylesHook((palette) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -103,7 +103,9 @@ const useStyles = createStylesHook((palette) => ({
   chip: {
     justifyContent: 'center',
     minHeight: 44,
-    paddingHorizontal: spacing.lg,
+    minWidth: 48,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: palette.controlBorder,

@@ -9,6 +9,7 @@ import { Section } from '@/ui/components/Section';
 import { OfferRow } from './OfferRow';
 
 const COLLAPSED_OFFER_COUNT = 8;
+const MIN_LONG_PRICE_MINOR = 100_000;
 
 export function OfferList({
   ranking,
@@ -21,12 +22,19 @@ export function OfferList({
   const [isExpanded, setIsExpanded] = useState(false);
   const { rankedOffers, otherCurrencyOffers } = ranking;
   const shownOffers = isExpanded ? rankedOffers : rankedOffers.slice(0, COLLAPSED_OFFER_COUNT);
+  const isDense = rankedOffers.some((offer) => offer.priceMinor >= MIN_LONG_PRICE_MINOR);
 
   return (
     <>
       <Panel>
         {shownOffers.map((offer, index) => (
-          <OfferRow key={offer.id} offer={offer} isBest={index === 0} showsTitle={showsTitles} />
+          <OfferRow
+            key={offer.id}
+            offer={offer}
+            isBest={index === 0}
+            showsTitle={showsTitles}
+            isDense={isDense}
+          />
         ))}
         {shownOffers.length < rankedOffers.length && (
           <Button
@@ -40,7 +48,13 @@ export function OfferList({
         <Section isMinor title={t('offers.otherCurrencies')}>
           <Panel>
             {otherCurrencyOffers.map((offer) => (
-              <OfferRow key={offer.id} offer={offer} isBest={false} showsTitle={showsTitles} />
+              <OfferRow
+                key={offer.id}
+                offer={offer}
+                isBest={false}
+                showsTitle={showsTitles}
+                isDense={isDense}
+              />
             ))}
           </Panel>
         </Section>

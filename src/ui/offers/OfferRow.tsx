@@ -18,6 +18,8 @@ interface OfferRowProps {
   isBest: boolean;
   /** The results of a search can be different items or sizes. */
   showsTitle: boolean;
+  /** Leaves out the retailer's initial, to make room for a long price. */
+  isDense: boolean;
 }
 
 function useDeliveryText({ priceMinor, shippingMinor, currency }: Offer): string {
@@ -31,24 +33,16 @@ function useDeliveryText({ priceMinor, shippingMinor, currency }: Offer): string
   });
 }
 
-export function OfferRow({ offer, isBest, showsTitle }: OfferRowProps): ReactElement {
+export function OfferRow({ offer, isBest, showsTitle, isDense }: OfferRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useSystemActions();
   const isStacked = useIsStackedLayout();
-  const hasRoomForInitial = !useIsStackedLayout(360);
+  const hasRoomForInitial = !useIsStackedLayout(360) && !isDense;
   const total = useFormatters().formatMoney(getOfferTotal(offer), offer.currency);
   const deliveryText = useDeliveryText(offer);
   // A second-hand offer says so only in its title.
   const isTitleShown = showsTitle || /\b(used|refurbished)\b/i.test(offer.title);
-  const spokenParts = [
-    offer.retailer,
-    isBest && t('offers.best'),
-    total,
-    isTitleShown && offer.title,
-    deliveryText,
-    !offer.inStock && t('offers.outOfStock'),
-  ];
 
   const price = (
     <Typography
@@ -62,18 +56,17 @@ export function OfferRow({ offer, isBest, showsTitle }: OfferRowProps): ReactEle
   return (
     <Touchable
       role="link"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => openUrl(offer.url)}
       style={[styles.row, isBest && styles.bestRow]}
     >
       {hasRoomForInitial && (
-        <View style={[styles.initial, isBest && styles.bestInitial]}>
+        <View aria-hidden style={[styles.initial, isBest && styles.bestInitial]}>
           <Typography variant="rowAmount">{[...offer.retailer][0]?.toUpperCase()}</Typography>
         </View>
       )}
       <View style={styles.details}>
         <View style={styles.retailerLine}>
-          <Typography variant="rowTitle" numberOfLines={2} style={styles.retailer}>
+          <Typography variant="rowTitle" numberOfLines={3} style={styles.retailer}>
             {offer.retailer}
           </Typography>
           {isBest && <Badge text={t('offers.best')} />}

@@ -23,7 +23,7 @@ export function LocalPhoto({
   const { fileStore } = useDependencies();
   return (
     <Image
-      alt={t('photo.label')}
+      accessibilityLabel={t('photo.label')}
       source={fileStore.resolveUri(imagePath)}
       // A copy in the disk cache would outlive the deletion of the scan.
       cachePolicy="memory"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { Rectangle } from '@/core/geometry';
@@ -8,15 +8,19 @@ import { cameraPalette, durations, overlayColors } from '@/ui/theme';
 const TIMING = { duration: durations.transition };
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
-function Corner({
-  name,
-  color,
-}: {
+interface CornerProps {
   name: (typeof CORNER_NAMES)[number];
   color: string;
-}): ReactElement {
+}
+
+function Corner({ name, color }: CornerProps): ReactElement {
   const colorStyle = useAnimatedStyle(() => ({ borderColor: withTiming(color, TIMING) }));
-  return <Animated.View style={[styles.corner, styles[name], colorStyle]} />;
+  return (
+    <>
+      <View style={[styles.corner, styles[name], styles.outline]} />
+      <Animated.View style={[styles.corner, styles[name], colorStyle]} />
+    </>
+  );
 }
 
 /** The aiming marks. They move to each new `frame`, and turn yellow on a detection. */
@@ -50,6 +54,8 @@ const RADIUS = 18;
 const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'none' },
   corner: { position: 'absolute', width: 40, height: 40, maxWidth: '40%', maxHeight: '40%' },
+  // A dark edge keeps the corners visible on white paper.
+  outline: { margin: -1.5, borderColor: overlayColors.scrim },
   topLeft: {
     top: 0,
     left: 0,

@@ -6,7 +6,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '@/ui/components/Icon';
 import { Touchable } from '@/ui/components/Touchable';
 import { Typography } from '@/ui/components/Typography';
-import { overlayColors, spacing, usePalette, type ColorName } from '@/ui/theme';
+import { spacing, usePalette, type ColorName } from '@/ui/theme';
 
 interface RowContent {
   icon?: LucideIcon;
@@ -75,8 +75,9 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
         aria-label={content.title}
         value={isOn}
         onValueChange={onChange}
-        trackColor={{ false: palette.controlBorder, true: palette.success }}
-        thumbColor={overlayColors.white}
+        trackColor={{ false: palette.controlBorder, true: palette.primary }}
+        thumbColor={palette.onPrimary}
+        ios_backgroundColor={palette.controlBorder}
       />
     </View>
   );

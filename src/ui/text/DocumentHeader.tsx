@@ -46,7 +46,7 @@ export function DocumentHeader({ scan }: { scan: TextScan }): ReactElement {
         </Touchable>
       )}
       <Touchable
-        aria-label={t('text.changeLanguage', { language })}
+        accessibilityHint={t('text.changeLanguage')}
         onPress={() => setIsPickingLanguage(true)}
         style={styles.language}
       >
