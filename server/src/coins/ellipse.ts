@@ -33,7 +33,8 @@ export function getAxisRatio(ellipse: Ellipse): number {
 export function getNormalisedDistance({ x, y, xx, xy, yy }: Ellipse, point: Point): number {
   const deltaX = point.x - x;
   const deltaY = point.y - y;
-  return Math.hypot(yy * deltaX - xy * deltaY, xx * deltaY - xy * deltaX) / (xx * yy - xy * xy);
+  const squaredLength = (yy * deltaX - xy * deltaY) ** 2 + (xx * deltaY - xy * deltaX) ** 2;
+  return Math.sqrt(squaredLength) / (xx * yy - xy * xy);
 }
 
 /** Maps `inner`, given in coordinates where `frame` is the unit circle, to image coordinates. */

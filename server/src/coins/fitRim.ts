@@ -1,7 +1,14 @@
 import { composeEllipses, type Ellipse } from './ellipse';
 import type { ImagePyramid } from './imagePyramid';
 import { samplePolar } from './samplePolar';
-import { RAY_COUNT, RIM_GRID, RING_COUNT, scoreRimEdges } from './scoreRimEdges';
+import {
+  getRayAngle,
+  maskOccluder,
+  RAY_COUNT,
+  RIM_GRID,
+  RING_COUNT,
+  scoreRimEdges,
+} from './scoreRimEdges';
 
 export interface Rim {
   ellipse: Ellipse;
@@ -20,14 +27,16 @@ interface ScoredOutline {
   score: number;
 }
 
+/** A rim with this `edgeScore` is almost certainly the outline of an object. */
+export const SHARP_EDGE_SCORE = 0.65;
+
 const TERM_COUNT = 5;
 const ELONGATION_PENALTY = 0.01;
 const REFINED_OUTLINE_COUNT = 3;
 const MIN_STEP_RINGS = 0.125;
 
-/** Each ray is the mean of two sample angles, so it lies a quarter of a ray past its index. */
 const BASIS = Array.from({ length: RAY_COUNT }, (_, ray) => {
-  const angle = (2 * Math.PI * (ray + 0.25)) / RAY_COUNT;
+  const angle = getRayAngle(ray);
   return [1, Math.cos(angle), Math.sin(angle), Math.cos(2 * angle), Math.sin(2 * angle)];
 }).flat();
 
@@ -105,10 +114,11 @@ function refineOutline(edgeScores: Float32Array, start: ScoredOutline): ScoredOu
 
 /**
  * Fits an ellipse to the rim within about 30% of `estimate`. The fit is to first order, so a second
- * call on its result is more exact.
+ * call on its result is more exact. The parts of the rim inside `occluders` are ignored.
  */
-export function fitRim(pyramid: ImagePyramid, estimate: Ellipse): Rim {
+export function fitRim(pyramid: ImagePyramid, estimate: Ellipse, occluders: Ellipse[] = []): Rim {
   const edgeScores = scoreRimEdges(samplePolar(pyramid, estimate, RIM_GRID));
+  for (const occluder of occluders) maskOccluder(edgeScores, estimate, occluder);
   const { harmonics, score } = listInitialOutlines(edgeScores)
     .map((outline) => scoreOutline(edgeScores, outline))
     .sort((left, right) => right.score - left.score)

@@ -1,16 +1,14 @@
 import { type CoinCurrency, DENOMINATIONS } from '@siskin/contract';
 
-import { OTHER_COIN_INDEX } from './coinClasses';
 import {
+  CLASS_MODELS,
   computeClassPriors,
   computePrecision,
-  computeResiduals,
-  GREEN_BLUE_DEVIATION,
+  correctMeasurements,
+  type Measurements,
   type Observation,
-  RED_GREEN_DEVIATION,
   type Scene,
   scoreClasses,
-  SIZE_DEVIATION,
 } from './sceneModel';
 
 export interface SceneFit {
@@ -19,14 +17,35 @@ export interface SceneFit {
   classIndexes: number[];
 }
 
-/** The prior standard deviation of each scene parameter around zero. */
-type SceneDeviations = Record<keyof Scene, number>;
+interface SceneParameter {
+  name: keyof Scene;
+  /** The parameter adds to this measurement, multiplied by `coordinate` if there is one. */
+  measurement: keyof Measurements;
+  coordinate?: 'along' | 'across';
+  /** The standard deviation of the parameter's prior, whose mean is zero. */
+  deviation: number;
+}
 
 const UNTILTED_SLOPE_DEVIATION = 0.07;
-const ILLUMINANT_DEVIATION = 0.12;
-const ITERATION_COUNT = 6;
-const TOLERANCE = 0.01;
-const ANCHOR_COUNT = 3;
+const CAST_WARMTH_DEVIATION = 0.2;
+const CAST_REDNESS_DEVIATION = 0.1;
+const MAX_ITERATION_COUNT = 6;
+const CONVERGENCE_TOLERANCE = 0.005;
+
+/** The search starts from the coins at these quantiles of size. */
+const ANCHOR_QUANTILES = [0.15, 0.5, 0.85];
+
+function listParameters(tiltSlope: number): SceneParameter[] {
+  const alongDeviation = Math.hypot(UNTILTED_SLOPE_DEVIATION, tiltSlope);
+  const acrossDeviation = Math.hypot(UNTILTED_SLOPE_DEVIATION, tiltSlope / 4);
+  return [
+    { name: 'logScale', measurement: 'size', deviation: Infinity },
+    { name: 'slopeAlong', measurement: 'size', coordinate: 'along', deviation: alongDeviation },
+    { name: 'slopeAcross', measurement: 'size', coordinate: 'across', deviation: acrossDeviation },
+    { name: 'warmth', measurement: 'warmth', deviation: CAST_WARMTH_DEVIATION },
+    { name: 'redness', measurement: 'redness', deviation: CAST_REDNESS_DEVIATION },
+  ];
+}
 
 function findMaxIndex(values: number[]): number {
   return values.indexOf(Math.max(...values));
@@ -36,37 +55,28 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** How the measurements depend on each scene parameter. */
-const PARAMETERS = [
-  { name: 'logScale', residual: 'size', deviation: SIZE_DEVIATION },
-  { name: 'slopeAlong', residual: 'size', deviation: SIZE_DEVIATION, factor: 'along' },
-  { name: 'slopeAcross', residual: 'size', deviation: SIZE_DEVIATION, factor: 'across' },
-  { name: 'redGreen', residual: 'redGreen', deviation: RED_GREEN_DEVIATION },
-  { name: 'greenBlue', residual: 'greenBlue', deviation: GREEN_BLUE_DEVIATION },
-] as const;
-
 /** Moves each parameter in turn to its robust least-squares estimate, given the classes. */
 function updateScene(
   start: Scene,
+  parameters: SceneParameter[],
   observations: Observation[],
   classIndexes: number[],
-  deviations: SceneDeviations,
 ): Scene {
   const scene = { ...start };
-  for (const parameter of PARAMETERS) {
-    let curvature = deviations[parameter.name] ** -2;
-    let gradient = -scene[parameter.name] * curvature;
+  for (const { name, measurement, coordinate, deviation } of parameters) {
+    let curvature = deviation ** -2;
+    let gradient = -scene[name] * curvature;
     for (const [index, observation] of observations.entries()) {
-      if (classIndexes[index]! >= OTHER_COIN_INDEX) continue;
-      const residual = computeResiduals(observation, scene, classIndexes[index]!)[
-        parameter.residual
-      ];
-      const factor = 'factor' in parameter ? observation[parameter.factor] : 1;
-      const precision = computePrecision(residual, parameter.deviation);
+      const model = CLASS_MODELS[classIndexes[index]!]!;
+      const residual =
+        correctMeasurements(observation, scene)[measurement] - model.mean[measurement];
+      const extraError = measurement === 'size' ? observation.sizeError : 0;
+      const precision = computePrecision(residual, model.deviation[measurement] + extraError);
+      const factor = coordinate ? observation[coordinate] : 1;
       gradient += precision * factor * residual;
       curvature += precision * factor ** 2;
     }
-    scene[parameter.name] += gradient / curvature;
+    scene[name] += gradient / curvature;
   }
   return scene;
 }
@@ -74,53 +84,50 @@ function updateScene(
 /** Alternates between choosing the classes and estimating the scene. */
 function refineScene(
   start: Scene,
+  parameters: SceneParameter[],
   observations: Observation[],
   priors: number[],
-  deviations: SceneDeviations,
 ): SceneFit {
   let scene = start;
   let scores = observations.map((observation) => scoreClasses(observation, scene, priors));
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const previous = scene;
-    scene = updateScene(scene, observations, scores.map(findMaxIndex), deviations);
+    scene = updateScene(scene, parameters, observations, scores.map(findMaxIndex));
     scores = observations.map((observation) => scoreClasses(observation, scene, priors));
-    if (PARAMETERS.every(({ name }) => Math.abs(scene[name] - previous[name]) < TOLERANCE)) break;
+    const changes = parameters.map(({ name }) => Math.abs(scene[name] - previous[name]));
+    if (Math.max(...changes) < CONVERGENCE_TOLERANCE) break;
   }
-  const logLikelihood = sumValues(scores.map((classScores) => Math.log(sumValues(classScores))));
-  const logPrior =
-    -sumValues(PARAMETERS.map(({ name }) => (scene[name] / deviations[name]) ** 2)) / 2;
-  return { logProbability: logLikelihood + logPrior, classIndexes: scores.map(findMaxIndex) };
+  const logLikelihoods = scores.map((classScores) => Math.log(sumValues(classScores)));
+  const logPriors = parameters.map(({ name, deviation }) => -((scene[name] / deviation) ** 2) / 2);
+  return {
+    logProbability: sumValues(logLikelihoods) + sumValues(logPriors),
+    classIndexes: scores.map(findMaxIndex),
+  };
 }
 
-/** Lists the scenes in which one of a few coins of different sizes has each denomination. */
+/** Lists the scenes in which an anchor coin has each denomination of `currency`. */
 function listInitialScenes(
   observations: Observation[],
   currency: CoinCurrency,
   tiltSlope: number,
 ): Scene[] {
-  const bySize = observations.toSorted((left, right) => left.logDiameter - right.logDiameter);
-  const anchors = new Set(
-    Array.from(
-      { length: ANCHOR_COUNT },
-      (_, index) => bySize[Math.floor(((index + 0.5) * bySize.length) / ANCHOR_COUNT)]!,
-    ),
-  );
-  const slopes = tiltSlope > UNTILTED_SLOPE_DEVIATION ? [0, tiltSlope, -tiltSlope] : [0];
-  return [...anchors].flatMap(({ logDiameter, along }) =>
+  const bySize = observations.toSorted((left, right) => left.size - right.size);
+  const anchors = ANCHOR_QUANTILES.map((quantile) => bySize[Math.floor(quantile * bySize.length)]!);
+  return [...new Set(anchors)].flatMap(({ size, along }) =>
     DENOMINATIONS[currency].flatMap(({ diameterMm }) =>
-      slopes.map((slopeAlong) => ({
-        logScale: logDiameter - Math.log(diameterMm) - slopeAlong * along,
+      [0, tiltSlope, -tiltSlope].map((slopeAlong) => ({
+        logScale: size - Math.log(diameterMm) - slopeAlong * along,
         slopeAlong,
         slopeAcross: 0,
-        redGreen: 0,
-        greenBlue: 0,
+        warmth: 0,
+        redness: 0,
       })),
     ),
   );
 }
 
 /**
- * Finds the scale, perspective, illuminant and classes that best explain `observations` (at least
+ * Finds the scale, perspective, colour cast and classes that best explain `observations` (at least
  * one) as change of `currency`. `tiltSlope` is the expected magnitude of `Scene.slopeAlong`.
  */
 export function fitScene(
@@ -129,14 +136,8 @@ export function fitScene(
   tiltSlope: number,
 ): SceneFit {
   const priors = computeClassPriors(currency);
-  const deviations: SceneDeviations = {
-    logScale: 100,
-    slopeAlong: Math.hypot(UNTILTED_SLOPE_DEVIATION, tiltSlope),
-    slopeAcross: Math.hypot(UNTILTED_SLOPE_DEVIATION, tiltSlope / 4),
-    redGreen: ILLUMINANT_DEVIATION,
-    greenBlue: ILLUMINANT_DEVIATION * 1.5,
-  };
+  const parameters = listParameters(tiltSlope);
   return listInitialScenes(observations, currency, tiltSlope)
-    .map((scene) => refineScene(scene, observations, priors, deviations))
+    .map((scene) => refineScene(scene, parameters, observations, priors))
     .reduce((best, fit) => (fit.logProbability > best.logProbability ? fit : best));
 }

@@ -3,6 +3,8 @@ import type { RgbImage } from '../images/decodeImage';
 /** Level 0 is the image; each further level has half the width and height of the previous one. */
 export type ImagePyramid = readonly RgbImage[];
 
+export type ImageSize = Pick<RgbImage, 'width' | 'height'>;
+
 const MIN_LEVEL_SIZE = 16;
 
 function halveImage({ pixels, width, height }: RgbImage): RgbImage {

@@ -3,13 +3,23 @@ import type { CoinCurrency } from '@siskin/contract';
 import { CLASS_COUNT, COIN_CLASSES, NOT_A_COIN_INDEX, OTHER_COIN_INDEX } from './coinClasses';
 import { type Chroma, METAL_CHROMA } from './coinColour';
 
-/** The measurements of one round object. */
-export interface Observation {
-  logDiameter: number;
+/** Quantities whose errors are roughly independent. */
+export interface Measurements {
+  /** The log of the diameter: in pixels for an observation, in millimetres for a class. */
+  size: number;
+  /** From silver towards the coloured metals. Reflections and tarnish vary it the most. */
+  warmth: number;
+  /** From gold towards copper. */
+  redness: number;
+}
+
+/** One round object. */
+export interface Observation extends Measurements {
   /** The position along and across the camera's tilt, from the objects' centroid, in long edges. */
   along: number;
   across: number;
-  chroma: Chroma;
+  /** The standard deviation that an imperfect outline adds to `size`. */
+  sizeError: number;
   /** The likelihood of the object's appearance under each class. */
   appearance: number[];
 }
@@ -20,97 +30,106 @@ export interface Scene {
   logScale: number;
   slopeAlong: number;
   slopeAcross: number;
-  /** The colour cast of the light, which adds to the chroma of each metal. */
-  redGreen: number;
-  greenBlue: number;
+  /** The colour cast of the light, which adds to the colour of each metal. */
+  warmth: number;
+  redness: number;
 }
 
-export const SIZE_DEVIATION = 0.016;
-export const RED_GREEN_DEVIATION = 0.06;
-export const GREEN_BLUE_DEVIATION = 0.11;
-const DEGREES_OF_FREEDOM = 4;
+interface ClassModel {
+  mean: Measurements;
+  deviation: Measurements;
+}
 
-/** The size and colour of an object that is in no denomination table. */
-const UNKNOWN_LOG_DIAMETER = Math.log(23);
-const OTHER_COIN_SIZE_DEVIATION = 0.2;
-const NON_COIN_SIZE_DEVIATION = 0.6;
-const UNKNOWN_COLOUR_DENSITY = 2;
+const SIZE_DEVIATION = 0.005;
+const WARMTH_DEVIATION = 0.08;
+const REDNESS_DEVIATION = 0.04;
+
+/** Copper and gold vary this many times more in colour than silver does. */
+const COLOURED_METAL_SPREAD = 1.7;
+
+/** The change of log red/green that accompanies a unit change of log green/blue on one metal. */
+const WARMTH_SLOPE = 0.5;
 
 const RARE_COIN_WEIGHT = 0.1;
 const FOREIGN_COIN_PRIOR = 0.01;
 const NON_COIN_PRIOR = 0.03;
 
-const LOG_DIAMETERS = COIN_CLASSES.map(({ diameterMm }) => Math.log(diameterMm));
+export function createMeasurements(diameter: number, chroma: Chroma): Measurements {
+  return {
+    size: Math.log(diameter),
+    warmth: chroma.greenBlue,
+    redness: chroma.redGreen - WARMTH_SLOPE * chroma.greenBlue,
+  };
+}
 
-/** Student's t density. Its heavy tails keep one bad measurement from deciding the scene. */
+const UNKNOWN_OBJECT = { size: Math.log(23), warmth: 0.15, redness: 0.05 };
+
+/** The denominations, followed by a coin of another currency and by an object that is no coin. */
+export const CLASS_MODELS: readonly ClassModel[] = [
+  ...COIN_CLASSES.map(({ diameterMm, colour }) => {
+    const spread = colour === 'silver' ? 1 : COLOURED_METAL_SPREAD;
+    return {
+      mean: createMeasurements(diameterMm, METAL_CHROMA[colour]),
+      deviation: {
+        size: SIZE_DEVIATION,
+        warmth: spread * WARMTH_DEVIATION,
+        redness: spread * REDNESS_DEVIATION,
+      },
+    };
+  }),
+  { mean: UNKNOWN_OBJECT, deviation: { size: 0.2, warmth: 0.25, redness: 0.12 } },
+  { mean: UNKNOWN_OBJECT, deviation: { size: 0.6, warmth: 0.3, redness: 0.15 } },
+];
+
+/**
+ * The density of Student's t distribution with four degrees of freedom, up to a constant factor.
+ * Its heavy tails keep one bad measurement from deciding the scene.
+ */
 function computeDensity(residual: number, deviation: number): number {
-  const base = 1 + (residual / deviation) ** 2 / DEGREES_OF_FREEDOM;
-  return 0.375 / (deviation * base * base * Math.sqrt(base));
+  const base = 1 + (residual * residual) / (4 * deviation * deviation);
+  return 1 / (deviation * base * base * Math.sqrt(base));
 }
 
 /** The weight of `residual` in a least-squares step that maximises `computeDensity`. */
 export function computePrecision(residual: number, deviation: number): number {
-  return (DEGREES_OF_FREEDOM + 1) / (DEGREES_OF_FREEDOM * deviation ** 2 + residual ** 2);
+  return 5 / (4 * deviation * deviation + residual * residual);
 }
 
 /** Returns the probability of each class among change that is mostly of `currency`. */
 export function computeClassPriors(currency: CoinCurrency): number[] {
-  const weights = COIN_CLASSES.map((coinClass) => (coinClass.isRare ? RARE_COIN_WEIGHT : 1));
-  const isDomestic = (index: number): boolean => COIN_CLASSES[index]?.currency === currency;
-  const domesticWeight = weights.reduce(
-    (sum, weight, index) => sum + (isDomestic(index) ? weight : 0),
-    0,
+  const getWeight = ({ isRare }: { isRare?: boolean }): number => (isRare ? RARE_COIN_WEIGHT : 1);
+  const domesticWeight = COIN_CLASSES.filter((coinClass) => coinClass.currency === currency)
+    .map(getWeight)
+    .reduce((sum, weight) => sum + weight);
+  const priors = COIN_CLASSES.map((coinClass) =>
+    coinClass.currency === currency
+      ? getWeight(coinClass) / domesticWeight
+      : (getWeight(coinClass) * FOREIGN_COIN_PRIOR) / CLASS_COUNT,
   );
-  return Array.from({ length: CLASS_COUNT }, (_, index) => {
-    if (index === NOT_A_COIN_INDEX) return NON_COIN_PRIOR;
-    if (index === OTHER_COIN_INDEX) return FOREIGN_COIN_PRIOR;
-    return (
-      weights[index]! * (isDomestic(index) ? 1 / domesticWeight : FOREIGN_COIN_PRIOR / CLASS_COUNT)
-    );
-  });
+  priors[OTHER_COIN_INDEX] = FOREIGN_COIN_PRIOR;
+  priors[NOT_A_COIN_INDEX] = NON_COIN_PRIOR;
+  return priors;
 }
 
-function getLogDiameterMm({ logDiameter, along, across }: Observation, scene: Scene): number {
-  return logDiameter - scene.logScale - scene.slopeAlong * along - scene.slopeAcross * across;
-}
-
-/** Returns how far `observation` is from a coin of class `classIndex` in `scene`. */
-export function computeResiduals(
-  observation: Observation,
-  scene: Scene,
-  classIndex: number,
-): Chroma & { size: number } {
-  const metal = METAL_CHROMA[COIN_CLASSES[classIndex]!.colour];
+/** Removes the scale, perspective and colour cast of `scene` from `observation`. */
+export function correctMeasurements(observation: Observation, scene: Scene): Measurements {
+  const { size, along, across } = observation;
   return {
-    size: getLogDiameterMm(observation, scene) - LOG_DIAMETERS[classIndex]!,
-    redGreen: observation.chroma.redGreen - scene.redGreen - metal.redGreen,
-    greenBlue: observation.chroma.greenBlue - scene.greenBlue - metal.greenBlue,
+    size: size - scene.logScale - scene.slopeAlong * along - scene.slopeAcross * across,
+    warmth: observation.warmth - scene.warmth,
+    redness: observation.redness - scene.redness,
   };
-}
-
-function computeMeasurementDensity(
-  observation: Observation,
-  scene: Scene,
-  classIndex: number,
-): number {
-  if (classIndex >= OTHER_COIN_INDEX) {
-    const deviation =
-      classIndex === OTHER_COIN_INDEX ? OTHER_COIN_SIZE_DEVIATION : NON_COIN_SIZE_DEVIATION;
-    const size = getLogDiameterMm(observation, scene) - UNKNOWN_LOG_DIAMETER;
-    return computeDensity(size, deviation) * UNKNOWN_COLOUR_DENSITY;
-  }
-  const { size, redGreen, greenBlue } = computeResiduals(observation, scene, classIndex);
-  return (
-    computeDensity(size, SIZE_DEVIATION) *
-    computeDensity(redGreen, RED_GREEN_DEVIATION) *
-    computeDensity(greenBlue, GREEN_BLUE_DEVIATION)
-  );
 }
 
 /** Returns the joint probability density of `observation` and each class. */
 export function scoreClasses(observation: Observation, scene: Scene, priors: number[]): number[] {
-  return priors.map(
-    (prior, index) =>
-      prior * observation.appearance[index]! * computeMeasurementDensity(observation, scene, index),
+  const { size, warmth, redness } = correctMeasurements(observation, scene);
+  return CLASS_MODELS.map(
+    ({ mean, deviation }, index) =>
+      priors[index]! *
+      observation.appearance[index]! *
+      computeDensity(size - mean.size, deviation.size + observation.sizeError) *
+      computeDensity(warmth - mean.warmth, deviation.warmth) *
+      computeDensity(redness - mean.redness, deviation.redness),
   );
 }

@@ -1,3 +1,4 @@
+import { type Ellipse, getNormalisedDistance } from './ellipse';
 import type { PolarGrid } from './samplePolar';
 
 export const RAY_COUNT = 60;
@@ -18,6 +19,15 @@ const NOISE_LEVEL = 2;
 /** The rim is the outermost of a coin's concentric edges, so an edge just outside counts against. */
 const OUTER_EDGE_PENALTY = 0.4;
 const OUTER_EDGE_DISTANCE = 3;
+
+/** The score of a point that another coin may hide: neither evidence for a rim nor against it. */
+const OCCLUDED_SCORE = 0.5;
+const OCCLUDER_MARGIN = 1.04;
+
+/** A ray is the mean of two sample angles, so it lies a quarter of a ray past its index. */
+export function getRayAngle(ray: number): number {
+  return (2 * Math.PI * (ray + 0.25)) / RAY_COUNT;
+}
 
 function measureEdge(samples: Float32Array, ray: number, ring: number): number {
   const inner = ((ring - 1) * RIM_GRID.angleCount + 2 * ray) * 3;
@@ -53,4 +63,20 @@ export function scoreRimEdges(samples: Float32Array): Float32Array {
     }
   }
   return scores;
+}
+
+/** Overwrites those of `scores`, sampled around `frame`, that lie inside `occluder`. */
+export function maskOccluder(scores: Float32Array, frame: Ellipse, occluder: Ellipse): void {
+  for (let ray = 0; ray < RAY_COUNT; ray++) {
+    const cosine = Math.cos(getRayAngle(ray));
+    const sine = Math.sin(getRayAngle(ray));
+    for (let ring = 0; ring < RING_COUNT; ring++) {
+      const radius = RIM_GRID.firstRadius + ring * RIM_GRID.radiusStep;
+      const x = frame.x + radius * (frame.xx * cosine + frame.xy * sine);
+      const y = frame.y + radius * (frame.xy * cosine + frame.yy * sine);
+      if (getNormalisedDistance(occluder, { x, y }) < OCCLUDER_MARGIN) {
+        scores[ray * RING_COUNT + ring] = OCCLUDED_SCORE;
+      }
+    }
+  }
 }

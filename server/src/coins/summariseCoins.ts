@@ -1,13 +1,14 @@
 import { type CoinCurrency, type CoinResult, DENOMINATIONS } from '@siskin/contract';
 
 import { getMeanRadius } from './ellipse';
+import type { ImageSize } from './imagePyramid';
 import type { LabelledCoin } from './labelCoins';
 
 /** Converts `coins`, in the pixels of an image of the given size, to the response of `POST /coins`. */
 export function summariseCoins(
   coins: LabelledCoin[],
   currency: CoinCurrency,
-  { width, height }: { width: number; height: number },
+  { width, height }: ImageSize,
 ): CoinResult {
   const countWithValue = (value: number | null): number =>
     coins.filter(({ valueMinor }) => valueMinor === value).length;

@@ -1,0 +1,66 @@
+import type { Candidate } from './classifyRims';
+import { NOT_A_COIN_INDEX } from './coinClasses';
+import { getMeanRadius, getNormalisedDistance } from './ellipse';
+import { SHARP_EDGE_SCORE } from './fitRim';
+
+const MIN_COIN_PROBABILITY = 0.1;
+const CONFIDENT_COIN_PROBABILITY = 0.9;
+
+/** The radius of a core or hole relative to its object, and its greatest offset from the centre. */
+const MIN_CORE_RATIO = 0.18;
+const MAX_CORE_RATIO = 0.84;
+const MAX_CORE_OFFSET = 0.12;
+
+/** Two outlines whose centres are closer than this share of the larger radius are one object. */
+const MIN_SEPARATION = 0.8;
+
+/** An outline that is this many times larger than a coin may be the plate on which it lies. */
+const MIN_PLATE_RATIO = 2.5;
+
+/** Of two outlines of one coin, the outer one is more often the rim. */
+const LOG_RADIUS_WEIGHT = 0.2;
+
+export function getCoinProbability({ logProbabilities }: Candidate): number {
+  return 1 - Math.exp(logProbabilities[NOT_A_COIN_INDEX]!);
+}
+
+function getRadius({ ellipse }: Candidate): number {
+  return getMeanRadius(ellipse);
+}
+
+/** True if `inner` is the core of the bimetallic coin `outer`, or the hole of the washer `outer`. */
+function isCoreOf(inner: Candidate, outer: Candidate): boolean {
+  const ratio = getRadius(inner) / getRadius(outer);
+  return (
+    outer.edgeScore >= SHARP_EDGE_SCORE &&
+    ratio > MIN_CORE_RATIO &&
+    ratio < MAX_CORE_RATIO &&
+    getNormalisedDistance(outer.ellipse, inner.ellipse) < MAX_CORE_OFFSET
+  );
+}
+
+function isSameObject(left: Candidate, right: Candidate): boolean {
+  const [inner, outer] = getRadius(left) < getRadius(right) ? [left, right] : [right, left];
+  const mayBePlate =
+    getRadius(outer) > MIN_PLATE_RATIO * getRadius(inner) &&
+    getCoinProbability(outer) < CONFIDENT_COIN_PROBABILITY;
+  return !mayBePlate && getNormalisedDistance(outer.ellipse, inner.ellipse) < MIN_SEPARATION;
+}
+
+function rankCandidate(candidate: Candidate): number {
+  const sizeScore = LOG_RADIUS_WEIGHT * Math.log(getRadius(candidate));
+  return candidate.edgeScore + getCoinProbability(candidate) + sizeScore;
+}
+
+/** Keeps the best outline of each object that may be a coin. */
+export function selectCandidates(candidates: Candidate[]): Candidate[] {
+  const ranked = candidates
+    .filter((candidate) => getCoinProbability(candidate) >= MIN_COIN_PROBABILITY)
+    .filter((candidate) => !candidates.some((outer) => isCoreOf(candidate, outer)))
+    .sort((left, right) => rankCandidate(right) - rankCandidate(left));
+  const selected: Candidate[] = [];
+  for (const candidate of ranked) {
+    if (!selected.some((other) => isSameObject(candidate, other))) selected.push(candidate);
+  }
+  return selected;
+}
