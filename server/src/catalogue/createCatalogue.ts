@@ -72,7 +72,9 @@ export function createCatalogue({ database, offerMaxAgeDays }: CatalogueOptions)
   }
 
   async function findOffersByLabel(label: string): Promise<Offer[]> {
-    const gtin = await selectGtinByUniqueName(database, foldText(label));
+    const foldedLabel = foldText(label);
+    if (foldedLabel === '') return [];
+    const gtin = await selectGtinByUniqueName(database, foldedLabel);
     const offers = gtin === null ? [] : await selectOffersByGtin(database, gtin, offerMaxAgeDays);
     return offers.length > 0 ? offers : searchOffers(database, label, offerMaxAgeDays);
   }

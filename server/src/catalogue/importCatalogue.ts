@@ -1,7 +1,5 @@
 import type { Database } from '../database/connectDatabase';
 import { withImportSession, type ImportSession } from '../database/importSession';
-import { importReferencePhotos } from '../visual/importReferencePhotos';
-import { updateVisualIndex } from '../visual/updateVisualIndex';
 import { readAwinFeed } from './formats/awin';
 import { readMerchantFeed } from './formats/merchant';
 import { readOffCsv, readOffJsonl } from './formats/openFoodFacts';
@@ -21,10 +19,6 @@ const PRODUCT_SOURCES = {
   usda: { readRecords: readUsdaDirectory, dataSource: 'USDA FoodData Central' },
 };
 const FEED_READERS = { merchant: readMerchantFeed, awin: readAwinFeed };
-const IMAGE_IMPORTERS = {
-  'product-images': importImageDirectory,
-  'reference-photos': importReferencePhotos,
-};
 
 export const IMPORT_FORMATS = [
   'off-jsonl',
@@ -52,7 +46,10 @@ export interface ImportOptions extends InputOptions {
 
 type ImportJob = ImportOptions & ImportInput;
 
+// The visual search modules are loaded on demand. Their libraries triple the live heap, and the
+// garbage collector lets a long import grow to a multiple of that.
 async function indexNewImages({ database, modelDirectory, onProgress }: ImportJob): Promise<void> {
+  const { updateVisualIndex } = await import('../visual/updateVisualIndex');
   await updateVisualIndex({ database, modelDirectory, onProgress });
 }
 
@@ -95,7 +92,11 @@ export async function importCatalogue(options: ImportOptions): Promise<ImportSum
   const job = { ...options, report };
 
   if (format === 'product-images' || format === 'reference-photos') {
-    const counts = await IMAGE_IMPORTERS[format](database, job, options.dataSource ?? null);
+    const importImages =
+      format === 'product-images'
+        ? importImageDirectory
+        : (await import('../visual/importReferencePhotos')).importReferencePhotos;
+    const counts = await importImages(database, job, options.dataSource ?? null);
     await indexNewImages(job);
     return report.createSummary(counts);
   }
