@@ -15,7 +15,7 @@ export const OFFER_MAX_AGE_DAYS = 14;
 export const BARCODE = '4000000000013';
 export const OTHER_BARCODE = '4000000000020';
 
-export type FeedRow = Record<string, string>;
+type FeedRow = Record<string, string>;
 type ExtraOptions = Partial<ImportOptions>;
 
 /** Formats `rows` as a tab-separated Merchant feed, with valid defaults for the required columns. */

@@ -60,6 +60,11 @@ describe('label search finds a title', () => {
     ['without its hyphen', 'poptarts', 'Pop-Tarts'],
     ['that includes an accessory', 'Tonal camera', 'Tonal camera with case'],
     ['of an accessory that the label asks for', 'Pixa 15 case', 'Case for Pixa 15'],
+    [
+      'of a food that is sold in a pouch',
+      'Millfield apple puree',
+      'Millfield apple puree pouch 90 g',
+    ],
     ['in Cyrillic', 'молоко', 'МОЛОКО 1 l'],
   ];
   for (const [description, label, title] of cases) {
@@ -90,6 +95,7 @@ describe('label search does not offer', () => {
     ['another generation', 'Tonal Pixa 15', 'Tonal Pixa 14'],
     ['another model', 'Tonal wireless headphones WH-900', 'Tonal wireless headphones WH-500'],
     ['an accessory', 'Pixa 15', 'Pixa 15 silicone case'],
+    ['an accessory for a 5G model', 'Pixa 15', 'Pixa 15 5G case'],
     ['an item that fits the product', 'Tonal WH-900', 'Ear cushions for Tonal WH-900'],
     ['another product of the brand', 'Tonal headphones', 'Tonal television'],
     ['another variant', 'Fizzy Cola Zero', 'Fizzy Cola Original'],

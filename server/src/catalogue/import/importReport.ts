@@ -18,7 +18,7 @@ export class RowError extends Error {
 /** A line number of the input file, or a text that names another file. */
 export type RowLocation = number | string;
 
-export interface RowProblem {
+interface RowProblem {
   reason: string;
   rowCount: number;
   examples: string[];

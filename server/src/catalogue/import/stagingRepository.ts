@@ -1,7 +1,7 @@
 import type { ImportSession } from '../../database/importSession';
 import { MAX_EXAMPLE_COUNT } from './importReport';
 
-export type StagingTable = 'staged_products' | 'staged_offers';
+type StagingTable = 'staged_products' | 'staged_offers';
 
 export interface RejectedRows {
   rowCount: number;

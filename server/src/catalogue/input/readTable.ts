@@ -13,7 +13,7 @@ import {
   type TableLayout,
 } from './tableHeader';
 
-export interface TableRow<Column extends string> {
+interface TableRow<Column extends string> {
   /** The line on which the row starts. */
   lineNumber: number;
   /** Trimmed. A column that is blank or absent is the empty string. */

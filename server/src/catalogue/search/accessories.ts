@@ -7,7 +7,7 @@ function createWordSet(words: string): Set<string> {
 /** Things that are sold under another product's name, in the languages that the app reads. */
 const ACCESSORY_WORDS = createWordSet(`
   accessory adapter adaptor bracket cable case charger cover decal dock earpad holder keychain
-  keyring lid magnet manual mount pad poster pouch protector refill remote replacement skin sleeve
+  keyring lid magnet mount pad poster pouch protector refill remote replacement skin sleeve
   spare spoon spreader stand sticker strap warranty
   cargador funda llavero repuesto soporte chargeur coque etui housse
   aufkleber ersatz halterung hulle kabel ladegerat schutzfolie schutzhulle
@@ -24,7 +24,15 @@ function takeWordsBefore(words: string[], markers: Set<string>): string[] {
   return markerIndex === -1 ? words : words.slice(0, markerIndex);
 }
 
-function namesAccessory({ words }: ParsedName): boolean {
+/** A lower content is a name, as in "5G". */
+const MIN_CONSUMABLE_CONTENT = 10;
+
+function namesAccessory({ words, quantities }: ParsedName): boolean {
+  // In the title of a food or a cosmetic, these words describe the item: "pouch 100 g", "dry skin".
+  const isConsumable = quantities.some(
+    ({ dimension, value }) => dimension === 'content' && value >= MIN_CONSUMABLE_CONTENT,
+  );
+  if (isConsumable) return false;
   return takeWordsBefore(words, INCLUSION_WORDS).some((word) => ACCESSORY_WORDS.has(word));
 }
 

@@ -75,8 +75,8 @@ export function scoreOffer(
   indexedTerms: string[],
 ): number {
   const title = createMatchTarget(parseName(titleText));
-  if (hasQuantityConflict(label.quantities, title.quantities) || isAccessoryOf(title, label))
-    return 0;
+  if (hasQuantityConflict(label.quantities, title.quantities)) return 0;
+  if (isAccessoryOf(title, label)) return 0;
   for (const term of indexedTerms) if (!hasDigit(term)) title.spellings.add(term);
 
   const extraTokens = title.tokens.filter((token) => matchToken(token, title, label) === 0);

@@ -12,7 +12,7 @@ export interface TermStatistics {
   totalOfferCount: number;
 }
 
-export type CandidateOffer = Offer & { terms: string[] };
+type CandidateOffer = Offer & { terms: string[] };
 
 export async function selectTermStatistics(
   database: Database,
