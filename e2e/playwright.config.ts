@@ -28,6 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: './acceptance' },
+    { name: 'timing', testDir: './timing', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: './screenshots',

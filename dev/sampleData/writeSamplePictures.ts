@@ -9,7 +9,7 @@ import { drawTextPage } from './drawTextPage';
 import { getProductDefinition } from './products/productDefinitions';
 import { SAMPLE_BARCODES } from './sampleProducts';
 
-export const SAMPLE_QR_CONTENTS = {
+const SAMPLE_QR_CONTENTS = {
   link: 'https://example.com/menu?table=12',
   wifi: 'WIFI:T:WPA;S:Cafe\\;Net;P:pa55word;;',
   contact: [

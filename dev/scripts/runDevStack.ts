@@ -54,15 +54,16 @@ function printAddresses(addresses: Record<string, string>): void {
   );
 }
 
-/** An empty `apiUrl` selects the fake services. */
+/** An empty `apiUrl` selects the fake services. The app benchmark sets OPTIMISE_PREVIEW. */
 function runPreview(apiUrl: string, signal: AbortSignal): Promise<void> {
+  const optimisationArguments = process.env.OPTIMISE_PREVIEW ? ['--no-dev', '--minify'] : [];
   printAddresses({
     Preview: `http://localhost:${getMetroPort()}`,
     Server: apiUrl || 'fake services',
   });
   return runMetro({
     projectDirectory: PREVIEW_DIRECTORY,
-    cliArguments: ['--web', '--localhost', '--port', getMetroPort()],
+    cliArguments: ['--web', '--localhost', '--port', getMetroPort(), ...optimisationArguments],
     environment: { EXPO_PUBLIC_API_URL: apiUrl, BROWSER: 'none' },
     signal,
   });

@@ -65,13 +65,11 @@ test('missing pages', async ({ app, page, capture }) => {
   await capture('missing-scan');
 });
 
-test('rendering error', async ({ page, capture }) => {
-  await page.goto('/');
-  await page.evaluate(() => {
-    Number.prototype.toLocaleString = () => {
-      throw new Error('Injected rendering error.');
-    };
-  });
+test('rendering error', async ({ app, page, capture }) => {
+  await app.openScanner();
+  // Without this constructor, rendering a price throws.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'NumberFormat'));
+  await app.typeBarcode(SAMPLE_BARCODES.featured);
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await page.addStyleTag({ content: '#error-overlay { display: none !important; }' });
   await capture('recovery');

@@ -27,5 +27,6 @@ export function splitIntoChunks(text: string, maxLength: number): string[] {
 /** Returns `replacement` between the leading and trailing whitespace of `chunk`. */
 export function replaceChunkContent(chunk: string, replacement: string): string {
   const leadingLength = chunk.length - chunk.trimStart().length;
-  return chunk.slice(0, leadingLength) + replacement + chunk.slice(chunk.trimEnd().length);
+  const contentEnd = leadingLength + chunk.trim().length;
+  return chunk.slice(0, leadingLength) + replacement + chunk.slice(contentEnd);
 }

@@ -12,6 +12,7 @@ import { OptionSheet } from '@/ui/components/OptionSheet';
 import { Typography } from '@/ui/components/Typography';
 import { sizes, spacing } from '@/ui/theme';
 
+import { CoinCloseUp } from './CoinCloseUp';
 import { CoinFace } from './CoinFace';
 import { CoinMarkers } from './CoinMarkers';
 import { CoinViewport } from './CoinViewport';
@@ -27,6 +28,7 @@ interface CorrectionSheetProps {
 function CorrectionSheet({ scan, coinIndex, onClose }: CorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const updateScan = useCoinUpdater(scan);
+  const coin = scan.coins[coinIndex];
 
   function removeSelectedCoin(): void {
     onClose();
@@ -36,12 +38,15 @@ function CorrectionSheet({ scan, coinIndex, onClose }: CorrectionSheetProps): Re
   return (
     <OptionSheet
       title={t('coins.correctionTitle')}
+      subject={
+        coin && scan.imagePath !== null && <CoinCloseUp imagePath={scan.imagePath} coin={coin} />
+      }
       options={listDenominations(scan.currency).map((entry) => ({
         value: entry.valueMinor,
         label: entry.denomination,
         leading: <CoinFace denomination={entry} currency={scan.currency} />,
       }))}
-      selectedValue={scan.coins[coinIndex]?.valueMinor ?? null}
+      selectedValue={coin?.valueMinor ?? null}
       onSelect={(valueMinor) =>
         updateScan((current) => relabelCoin(current, coinIndex, valueMinor))
       }

@@ -81,7 +81,7 @@ export function CoinScreen({ scan }: { scan: CoinScan }): ReactElement {
   const sharedText = useCoinShareText(scan);
   return (
     <>
-      <ResultHeader title={t('coins.title')} scan={scan} sharedText={sharedText} />
+      <ResultHeader title={t('coins.title')} scanId={scan.id} sharedText={sharedText} />
       {scan.status === 'complete' ? (
         <CountedPage scan={scan} />
       ) : (

@@ -22,6 +22,8 @@ export interface SheetOption<Value> {
 
 interface OptionSheetProps<Value> {
   title: string;
+  /** Shows what the choice is about, before the title. */
+  subject?: ReactNode;
   options: SheetOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
@@ -31,6 +33,7 @@ interface OptionSheetProps<Value> {
 /** Picks one value and closes. `children` follow the options. */
 export function OptionSheet<Value extends string | number>({
   title,
+  subject,
   options,
   selectedValue,
   onSelect,
@@ -48,6 +51,7 @@ export function OptionSheet<Value extends string | number>({
   return (
     <BottomSheet onClose={onClose}>
       <View style={styles.header}>
+        {subject}
         <Typography role="heading" variant="heading" style={styles.fill}>
           {title}
         </Typography>
@@ -86,6 +90,7 @@ const useStyles = createStylesHook((palette) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     marginRight: -spacing.sm,
     marginVertical: -spacing.xs,
   },

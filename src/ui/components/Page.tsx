@@ -1,6 +1,9 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/ui/theme';
@@ -11,10 +14,11 @@ import type { ButtonRowProps } from './ButtonRow';
 interface PageProps {
   /** The buttons of the bar at the bottom, which stays above the keyboard. */
   actions?: ButtonRowProps;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling screen that keeps the caret of a focused field visible. */
-export function Page({ actions, children }: PropsWithChildren<PageProps>): ReactElement {
+export function Page({ actions, scrollRef, children }: PropsWithChildren<PageProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const [measuredBarHeight, setMeasuredBarHeight] = useState(0);
   // Above the keyboard, the bar's padding for the home indicator is hidden.
@@ -24,6 +28,7 @@ export function Page({ actions, children }: PropsWithChildren<PageProps>): React
   return (
     <View style={styles.page}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={barHeightAboveKeyboard + spacing.xl}
         extraKeyboardSpace={actions ? -insets.bottom : 0}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -71,7 +71,7 @@ export function ProductScreen({ scan }: { scan: ProductScan }): ReactElement {
 
   return (
     <Page actions={screenFailure ? { primary: retryButton } : undefined}>
-      <ResultHeader title="" scan={scan} sharedText={sharedText} />
+      <ResultHeader title="" scanId={scan.id} sharedText={sharedText} />
       <StaleBanner status={cacheStatus} />
       <ProductSummary scan={scan} />
       <CodeNotes scan={scan} />

@@ -1,10 +1,13 @@
 import { MAX_TEXT_LENGTH } from '@siskin/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import type { TextScan } from '@/core/scans/scanSchema';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -66,6 +69,13 @@ export function DocumentPage({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isPickingTarget, setIsPickingTarget] = useState(false);
 
+  // The translation appears below the text, which can be many screens long.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isTranslating = translationJob.progress !== null;
+  useEffect(() => {
+    if (isTranslating) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }, [isTranslating]);
+
   async function translateInto(targetLang: string): Promise<void> {
     const mayReplace =
       !scan.translation?.isEdited ||
@@ -83,6 +93,7 @@ export function DocumentPage({
   return (
     <>
       <Page
+        scrollRef={scrollRef}
         actions={{ secondary: pdfButton, primary: isKeyboardVisible ? doneButton : saveButton }}
       >
         {scan.truncated && (

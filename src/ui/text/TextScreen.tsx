@@ -52,7 +52,7 @@ export function TextScreen({ scan }: { scan: TextScan }): ReactElement {
   const sharedText = [scan.text, scan.translation?.translated].filter(Boolean).join('\n\n');
   return (
     <>
-      <ResultHeader title={t('text.title')} scan={scan} sharedText={sharedText} />
+      <ResultHeader title={t('text.title')} scanId={scan.id} sharedText={sharedText} />
       <TextPage scan={scan} />
     </>
   );

@@ -105,7 +105,7 @@ export function VisualScreen({ scan }: { scan: VisualScan }): ReactElement {
   const sharedText = useOfferShareText(scan, scan.title);
   return (
     <>
-      <ResultHeader title={t('visual.title')} scan={scan} sharedText={sharedText} />
+      <ResultHeader title={t('visual.title')} scanId={scan.id} sharedText={sharedText} />
       <VisualPage scan={scan} />
     </>
   );
