@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 
+import { SERVER_DEADLINE_MS } from '@siskin/contract';
 import type { Logger } from 'pino';
 import { kQueueOptions, Tinypool } from 'tinypool';
 
@@ -15,7 +16,8 @@ const TSX_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx
 
 /** About as many tasks as one worker completes within the request deadline. */
 export const QUEUED_TASKS_PER_WORKER = 4;
-const DEFAULT_CANCELLATION_GRACE_MS = 5_000;
+/** A replacement must load every model again, so only a step longer than a request is killed. */
+const DEFAULT_CANCELLATION_GRACE_MS = SERVER_DEADLINE_MS;
 const RESTART_DELAY_MS = 2_000;
 
 interface ProcessPoolOptions {
@@ -86,12 +88,13 @@ export function createProcessPool({
     restartTimer = setTimeout(awaitWarmUp, RESTART_DELAY_MS);
   }
 
-  function killWorker(processId: number): void {
-    process.kill(processId, 'SIGKILL');
+  function killStalledWorker(workerId: number): void {
+    logger.warn({ workerId }, 'Killing a worker whose task did not stop after cancellation.');
+    process.kill(workerId, 'SIGKILL');
   }
 
   async function submitTask(request: TaskRequest, signal: AbortSignal): Promise<TaskResponse> {
-    const cancellation = new TaskCancellation(cancellationGraceMs, killWorker);
+    const cancellation = new TaskCancellation(cancellationGraceMs, killStalledWorker);
     const cancelTask = (): void => cancellation.cancel();
     signal.addEventListener('abort', cancelTask);
     try {
@@ -133,10 +136,10 @@ export function createProcessPool({
     async close() {
       isClosed = true;
       clearTimeout(restartTimer);
-      const processIds = listWorkerIds();
+      const workerIds = listWorkerIds();
       const destruction = pool.destroy();
       // Workers ignore the SIGTERM that Tinypool sends.
-      processIds.forEach(killWorker);
+      for (const workerId of workerIds) process.kill(workerId, 'SIGKILL');
       await destruction;
     },
   };
