@@ -8,16 +8,18 @@ import { CLASSIFIER_PATH } from '../src/coins/loadClassifier';
 import { createBatchSampler } from './coinClassifier/createBatchSampler';
 import { createTrainer } from './coinClassifier/createTrainer';
 import { loadTrainingData } from './coinClassifier/loadTrainingData';
+import { mineFalseRims } from './coinClassifier/mineFalseRims';
 import { createRandom } from './support/random';
 
 interface TrainingOptions {
   data: string;
+  photos: string;
   output: string;
   exclude: string[];
 }
 
-const SEEDS = { data: 1, weights: 2, batches: 3 };
-const STEP_COUNT = 6000;
+const SEEDS = { data: 1, weights: 2, batches: 3, text: 4 };
+const STEP_COUNT = 3600;
 const BATCH_SIZE = 64;
 const PEAK_LEARNING_RATE = 0.015;
 const WARM_UP_STEP_COUNT = 30;
@@ -33,11 +35,15 @@ function computeLearningRate(step: number): number {
   return PEAK_LEARNING_RATE * Math.min(step / WARM_UP_STEP_COUNT, 1, decay);
 }
 
-async function trainClassifier({ data, output, exclude }: TrainingOptions): Promise<void> {
+async function trainClassifier({ data, photos, output, exclude }: TrainingOptions): Promise<void> {
   const pictures = await loadTrainingData(path.join(data, 'crops'), createRandom(SEEDS.data));
   const coins = pictures.coins.filter(({ source }) => !exclude.includes(source));
   console.log(`Training on ${coins.length} of ${pictures.coins.length} crops.`);
-  const sampleBatch = createBatchSampler({ ...pictures, coins }, createRandom(SEEDS.batches));
+  const falseRims = await mineFalseRims(photos, createRandom(SEEDS.text));
+  const sampleBatch = createBatchSampler(
+    { ...pictures, coins, falseRims },
+    createRandom(SEEDS.batches),
+  );
   const trainer = await createTrainer(createRandom(SEEDS.weights));
 
   let lossSum = 0;
@@ -56,6 +62,7 @@ const command = new Command('trainCoinClassifier')
     '--data <directory>',
     'contains crops/<currency>/<valueMinor>/<source>_<name>.jpg',
   )
+  .requiredOption('--photos <directory>', 'contains JPEG photos that have no coins')
   .option('--output <file>', 'the model to write', CLASSIFIER_PATH)
   .option('--exclude <sources...>', 'the sources to leave out', EVALUATION_SOURCES);
 

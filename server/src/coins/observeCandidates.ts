@@ -12,7 +12,7 @@ export interface Observations {
 }
 
 /** Below 1, because the classifier is overconfident on pictures unlike its training data. */
-const APPEARANCE_WEIGHT = 0.55;
+const APPEARANCE_WEIGHT = 0.65;
 
 /** The logistic curve from an edge score to the probability that the rim is an object's outline. */
 const EVEN_ODDS_EDGE_SCORE = 0.6;

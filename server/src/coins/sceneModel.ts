@@ -42,13 +42,16 @@ interface ClassModel {
 
 const SIZE_DEVIATION = 0.005;
 const WARMTH_DEVIATION = 0.08;
-const REDNESS_DEVIATION = 0.04;
+const REDNESS_DEVIATION = 0.06;
 
 /** Copper and gold vary this many times more in colour than silver does. */
 const COLOURED_METAL_SPREAD = 1.7;
 
 /** The change of log red/green that accompanies a unit change of log green/blue on one metal. */
 const WARMTH_SLOPE = 0.5;
+
+/** A shadow enlarges an outline, so only this share of `sizeError` applies to one that is too small. */
+const UNDERSIZE_ERROR_SHARE = 0.4;
 
 const RARE_COIN_WEIGHT = 0.1;
 const FOREIGN_COIN_PRIOR = 0.01;
@@ -90,6 +93,13 @@ function computeDensity(residual: number, deviation: number): number {
   return 1 / (deviation * base * base * Math.sqrt(base));
 }
 
+function computeSizeDensity(residual: number, deviation: number, sizeError: number): number {
+  const oversizeDeviation = deviation + sizeError;
+  const undersizeDeviation = deviation + UNDERSIZE_ERROR_SHARE * sizeError;
+  const stretch = residual < 0 ? oversizeDeviation / undersizeDeviation : 1;
+  return computeDensity(stretch * residual, oversizeDeviation);
+}
+
 /** The weight of `residual` in a least-squares step that maximises `computeDensity`. */
 export function computePrecision(residual: number, deviation: number): number {
   return 5 / (4 * deviation * deviation + residual * residual);
@@ -128,7 +138,7 @@ export function scoreClasses(observation: Observation, scene: Scene, priors: num
     ({ mean, deviation }, index) =>
       priors[index]! *
       observation.appearance[index]! *
-      computeDensity(size - mean.size, deviation.size + observation.sizeError) *
+      computeSizeDensity(size - mean.size, deviation.size, observation.sizeError) *
       computeDensity(warmth - mean.warmth, deviation.warmth) *
       computeDensity(redness - mean.redness, deviation.redness),
   );

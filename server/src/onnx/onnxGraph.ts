@@ -51,7 +51,7 @@ export class OnnxGraph {
 
   addConstant(data: TensorData, dims: number[] = [data.length]): Value {
     const name = `constant${this.constants.length}`;
-    const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
+    const rawData = new Uint8Array(data.slice().buffer);
     const tensor = { name, dims: dims.map(BigInt), dataType: getDataType(data), rawData };
     this.constants.push(create(TensorProtoSchema, tensor));
     return name;

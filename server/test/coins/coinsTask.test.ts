@@ -73,6 +73,13 @@ describe('the coins task with the trained classifier', () => {
     assert.deepEqual(await countPicture(await renderOnSurface(button)), NO_COINS);
   });
 
+  it('does not count round letters', async () => {
+    const receipt = `<rect width="100%" height="100%" fill="white"/>
+      <text x="40" y="450" font-size="120" font-family="sans-serif">Good coffee 6.00</text>`;
+
+    assert.deepEqual(await countPicture(await renderOnSurface(receipt)), NO_COINS);
+  });
+
   it('finds nothing on an empty surface', async () => {
     assert.deepEqual(await countPicture(await renderOnSurface('')), NO_COINS);
   });

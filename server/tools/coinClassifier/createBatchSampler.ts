@@ -21,7 +21,7 @@ import type { Batch } from './createTrainer';
 import type { Crop, TrainingData } from './loadTrainingData';
 import type { Random } from '../support/random';
 
-const NOT_A_COIN_SHARE = 0.14;
+const NOT_A_COIN_SHARE = 0.2;
 const LABEL_SMOOTHING = 0.03;
 
 /** Samples `view`, given relative to the crop's outline, at a random resolution and rotation. */
@@ -72,7 +72,10 @@ function balanceCrops(crops: Crop[]): Crop[] {
 }
 
 /** Returns a function that draws batches of augmented samples from `data`. */
-export function createBatchSampler(data: TrainingData, random: Random): (size: number) => Batch {
+export function createBatchSampler(
+  data: TrainingData & { falseRims: Crop[] },
+  random: Random,
+): (size: number) => Batch {
   const coins = balanceCrops(data.coins);
   const coinsByClass = Array.from({ length: OTHER_COIN_INDEX + 1 }, (_, classIndex) =>
     coins.filter((coin) => coin.classIndex === classIndex),
@@ -114,6 +117,7 @@ export function createBatchSampler(data: TrainingData, random: Random): (size: n
 
   /** Besides other objects, the detector proposes parts of coins and the gaps between coins. */
   function sampleNonCoin(): Float32Array {
+    if (random.chance(0.35)) return sampleOnSurface(random.pick(data.falseRims), pickView(random));
     if (random.chance(0.55))
       return sampleOnSurface(random.pick(data.distractors), pickView(random));
     if (random.chance(0.55)) {

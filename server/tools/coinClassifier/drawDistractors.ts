@@ -190,3 +190,19 @@ export function drawDistractorPicture(random: Random): Promise<Buffer> {
   );
   return renderDrawing(drawSurface(random) + draw(random));
 }
+
+/** Returns a JPEG of lines of large print. */
+export function drawTextPicture(random: Random): Promise<Buffer> {
+  const size = random.uniform(50, 160);
+  const [ink, paper] = random.chance(0.6)
+    ? ['#111', '#f4f4f0']
+    : [pickColour(random), pickColour(random)];
+  const lines = repeat(400 / size, (index) => {
+    const text = repeat(16, () => random.pick([...'abcdeegmnoopqs BCDGOQS035689@©$€ ']));
+    return `<text y="${(index + 1) * size}">${text}</text>`;
+  });
+  const svg = `<svg width="640" height="440"><rect width="100%" height="100%" fill="${paper}"/>
+    <g fill="${ink}" font-size="${size}" font-weight="${random.pick(['normal', 'bold'])}"
+      font-family="${random.pick(['serif', 'sans-serif', 'monospace'])}">${lines}</g></svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
