@@ -4,7 +4,8 @@ import { createPhotoTemplate, type Template } from './keypoints/alignPacks';
 import { loadImageNetworks } from './networks/imageNetworks';
 import { nameGenericItem, type GenericName } from './networks/nameGenericItem';
 import { readBarcode } from './readBarcode';
-import { readPackageWords, type PackageWord } from './text/readPackageWords';
+import type { PackageWord } from './text/packageWords';
+import { readPackageWords } from './text/readPackageWords';
 
 const PHOTO_LONG_EDGE = 1600;
 const TEXT_DETECTION_LONG_EDGE = 640;

@@ -10,14 +10,13 @@ import {
   verifyChecksum,
   type ModelSource,
 } from '../models/modelSource';
-import { assembleNetwork } from './networks/assembleNetwork';
+import { assembleNetwork, type FloatTensor } from './networks/assembleNetwork';
 import {
   getNetworkDirectory,
   listLayerFiles,
   NETWORK_DEFINITIONS,
   type NetworkDefinition,
 } from './networks/networkDefinitions';
-import type { FloatTensor } from './networks/onnxGraph';
 
 const PUBLISHED_BASE_URL =
   'https://raw.githubusercontent.com/webmachinelearning/test-data/0495fc5b5e4ccf77f745b747aa43e12a71a30cff/models';

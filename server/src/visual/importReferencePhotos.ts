@@ -12,7 +12,7 @@ import { parseText } from '../catalogue/values/text';
 import type { Database, QueryExecutor } from '../database/connectDatabase';
 import { upsertReferenceProduct, type ReferenceProduct } from './index/referenceRepository';
 
-const MANIFEST_FILE_NAME = 'catalogue.json';
+export const MANIFEST_FILE_NAME = 'catalogue.json';
 
 type Input = Pick<ImportInput, 'path' | 'report'>;
 

@@ -1,5 +1,5 @@
 import { createOnnxSession, loadOnnxRuntime, type InferenceSession } from '../onnx/loadOnnxRuntime';
-import { OnnxGraph } from './networks/onnxGraph';
+import { OnnxGraph } from '../onnx/onnxGraph';
 
 /** A dense matrix in row-major order. */
 export interface Matrix {
@@ -49,9 +49,9 @@ export function computeMeanVector(vectors: Float32Array[]): Float32Array {
 
 function createProductSession(transposeRight: boolean): Promise<InferenceSession> {
   const graph = new OnnxGraph();
-  const product = graph.addNode('Gemm', ['left', 'right'], { transB: Number(transposeRight) });
-  const model = graph.serialise(['left', 'right'], [product]);
-  return createOnnxSession(model, { enableCpuMemArena: false });
+  const operands = [graph.addInput('left'), graph.addInput('right')];
+  graph.addOutput('product', graph.addNode('Gemm', operands, { transB: Number(transposeRight) }));
+  return createOnnxSession(graph.serialise(), { enableCpuMemArena: false });
 }
 
 /** Multiplies with ONNX Runtime's vectorised kernel, which is many times faster than a loop. */
@@ -68,6 +68,6 @@ export async function multiplyMatrices(
     left: new Tensor(left.values, [left.rowCount, left.columnCount]),
     right: new Tensor(right.values, [right.rowCount, right.columnCount]),
   });
-  const { data, dims } = Object.values(outputs)[0]!;
+  const { data, dims } = outputs.product!;
   return { values: data as Float32Array, rowCount: dims[0]!, columnCount: dims[1]! };
 }

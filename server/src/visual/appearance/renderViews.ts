@@ -32,10 +32,12 @@ function renderClutter(seed: number): Uint8Array {
   return pixels;
 }
 
+const backgrounds: Uint8Array[] = [];
+
 /** Renders `pack` as a shopper might photograph it: tilted, in shop light, against clutter. */
 export function renderViews(pack: Pack): RgbImage[] {
   return POSES.map(({ angle, scale, lighting }, poseIndex) => {
-    const pixels = renderClutter(poseIndex);
+    const pixels = (backgrounds[poseIndex] ??= renderClutter(poseIndex)).slice();
     const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
     for (let pixel = 0; pixel < VIEW_SIZE * VIEW_SIZE; pixel += 1) {
       const x = (pixel % VIEW_SIZE) - VIEW_SIZE / 2;

@@ -5,7 +5,7 @@ import { embedViewGroups, fitAppearanceModel } from '../appearance/appearanceMod
 import { getDescriptorVersion } from '../appearance/describeImage';
 import { computeSignature } from '../appearance/signature';
 import { selectEvenly } from '../selectEvenly';
-import { splitWords } from '../text/readPackageWords';
+import { splitWords } from '../text/packageWords';
 import type { IndexingJob } from './extractFeatures';
 import { selectPackWords, selectViewGroups, type IndexableProduct } from './featureRepository';
 import {

@@ -4,8 +4,7 @@ export type Colour = [red: number, green: number, blue: number];
 const DARKNESS_OFFSET = 60;
 
 export interface ColourAgreement {
-  /** Correlations from -1 to 1, which do not depend on exposure or on a colour cast. */
-  brightnessCorrelation: number;
+  /** From -1 to 1. It does not depend on exposure or on a colour cast. */
   chromaCorrelation: number;
   /** The mean distance between the chromaticities. */
   chromaError: number;
@@ -28,13 +27,9 @@ function subtractMean(values: number[]): number[] {
   return values.map((value) => value - mean);
 }
 
-function computeCorrelation(
-  left: Colour[],
-  right: Colour[],
-  channels: ((colour: Colour) => number)[],
-): number {
+function correlateChroma(left: Colour[], right: Colour[]): number {
   let [covariance, leftVariance, rightVariance] = [0, 0, 0];
-  for (const channel of channels) {
+  for (const channel of [computeRedness, computeYellowness]) {
     const rightValues = subtractMean(right.map(channel));
     subtractMean(left.map(channel)).forEach((leftValue, index) => {
       covariance += leftValue * rightValues[index]!;
@@ -54,8 +49,7 @@ export function compareColours(left: Colour[], right: Colour[]): ColourAgreement
     ),
   );
   return {
-    brightnessCorrelation: computeCorrelation(left, right, [computeBrightness]),
-    chromaCorrelation: computeCorrelation(left, right, [computeRedness, computeYellowness]),
+    chromaCorrelation: correlateChroma(left, right),
     chromaError: errors.reduce((sum, error) => sum + error, 0) / errors.length,
   };
 }

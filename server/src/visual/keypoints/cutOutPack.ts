@@ -1,13 +1,9 @@
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 
 import type { RgbImage } from '../../images/decodeImage';
-import { resizeImage } from '../resizeImage';
 
 const PACK_LONG_EDGE = 320;
-const MIN_BACKGROUND_LEVEL = 240;
-const TRIM_THRESHOLD = 20;
-/** Sharp cannot trim an image with a shorter side. */
-const MIN_TRIMMABLE_SIDE = 3;
+const MIN_BACKGROUND_LEVEL = 236;
 
 /** A catalogue image without its white margin. */
 export interface Pack extends RgbImage {
@@ -15,29 +11,45 @@ export interface Pack extends RgbImage {
   mask: Uint8Array;
 }
 
-async function trimMargin(image: RgbImage): Promise<RgbImage> {
-  const { pixels, width, height } = image;
-  if (Math.min(width, height) < MIN_TRIMMABLE_SIDE) return image;
-  const { data, info } = await sharp(pixels, { raw: { width, height, channels: 3 } })
-    .trim({ background: 'white', threshold: TRIM_THRESHOLD })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
+interface RowSpan {
+  y: number;
+  startX: number;
+  endX: number;
 }
 
-/** Masks each row between its outermost non-white samples, which keeps white parts of the pack. */
-function maskItem({ pixels, width, height }: RgbImage): Uint8Array {
-  const mask = new Uint8Array(width * height);
+/** Spans each row between its outermost non-white pixels, which keeps white parts of the pack. */
+function findItemSpans({ pixels, width, height }: RgbImage): RowSpan[] {
+  const spans: RowSpan[] = [];
   for (let y = 0; y < height; y += 1) {
     const row = pixels.subarray(y * width * 3, (y + 1) * width * 3);
     const first = row.findIndex((level) => level < MIN_BACKGROUND_LEVEL);
+    if (first < 0) continue;
     const last = row.findLastIndex((level) => level < MIN_BACKGROUND_LEVEL);
-    if (first >= 0) mask.fill(1, y * width + first / 3, y * width + last / 3 + 1);
+    spans.push({ y, startX: Math.floor(first / 3), endX: Math.floor(last / 3) + 1 });
   }
-  return mask;
+  return spans;
+}
+
+function findItemRegion(image: RgbImage): Region {
+  const spans = findItemSpans(image);
+  if (spans.length === 0) return { left: 0, top: 0, width: image.width, height: image.height };
+  const left = Math.min(...spans.map(({ startX }) => startX));
+  const right = Math.max(...spans.map(({ endX }) => endX));
+  const top = spans[0]!.y;
+  return { left, top, width: right - left, height: spans.at(-1)!.y + 1 - top };
 }
 
 export async function cutOutPack(catalogueImage: RgbImage): Promise<Pack> {
-  const image = await resizeImage(await trimMargin(catalogueImage), PACK_LONG_EDGE);
-  return { ...image, mask: maskItem(image) };
+  const { pixels, width, height } = catalogueImage;
+  const { data, info } = await sharp(pixels, { raw: { width, height, channels: 3 } })
+    .extract(findItemRegion(catalogueImage))
+    .resize(PACK_LONG_EDGE, PACK_LONG_EDGE, { fit: 'inside' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const image = { pixels: data, width: info.width, height: info.height };
+  const mask = new Uint8Array(image.width * image.height);
+  for (const { y, startX, endX } of findItemSpans(image)) {
+    mask.fill(1, y * image.width + startX, y * image.width + endX);
+  }
+  return { ...image, mask };
 }

@@ -1,9 +1,12 @@
+import { OnnxGraph } from '../../onnx/onnxGraph';
 import type { LayerFiles, NetworkDefinition } from './networkDefinitions';
-import { OnnxGraph, type FloatTensor } from './onnxGraph';
-
-export const NETWORK_INPUT_NAME = 'image';
 
 const ACTIVATION_LIMIT = 6;
+
+export interface FloatTensor {
+  values: Float32Array;
+  shape: number[];
+}
 
 /**
  * Assembles the ONNX model of `network`. Its input is a 1×3×H×W image. Its outputs are the class
@@ -14,17 +17,19 @@ export function assembleNetwork(
   getTensor: (fileName: string) => FloatTensor,
 ): Uint8Array {
   const graph = new OnnxGraph();
-  const activationBounds = [0, ACTIVATION_LIMIT].map((bound) =>
-    graph.addConstant({ values: Float32Array.of(bound), shape: [] }),
-  );
+  const activationBounds = [graph.addScalar(0), graph.addScalar(ACTIVATION_LIMIT)];
+
+  function addParameters({ weights, bias }: LayerFiles): string[] {
+    return [weights, bias]
+      .map(getTensor)
+      .map(({ values, shape }) => graph.addConstant(values, shape));
+  }
 
   function addConvolution(input: string, layer: LayerFiles, stride = 1): string {
-    const weights = getTensor(layer.weights);
-    const [outputChannels = 0, inputChannels, kernelSize = 0] = weights.shape;
+    const [outputChannels = 0, inputChannels, kernelSize = 0] = getTensor(layer.weights).shape;
     const endPadding = Math.floor(kernelSize / 2);
     const startPadding = stride === 2 && network.hasTensorFlowPadding ? endPadding - 1 : endPadding;
-    const constants = [weights, getTensor(layer.bias)].map((tensor) => graph.addConstant(tensor));
-    return graph.addNode('Conv', [input, ...constants], {
+    return graph.addNode('Conv', [input, ...addParameters(layer)], {
       strides: [stride, stride],
       pads: [startPadding, startPadding, endPadding, endPadding],
       group: inputChannels === 1 ? outputChannels : 1,
@@ -39,14 +44,12 @@ export function assembleNetwork(
     const pooled = graph.addNode('GlobalAveragePool', [head]);
     const weights = getTensor(network.classifier.weights);
     if (weights.shape.length === 4) return addConvolution(pooled, network.classifier);
-    const constants = [weights, getTensor(network.classifier.bias)].map((tensor) =>
-      graph.addConstant(tensor),
-    );
-    return graph.addNode('Gemm', [graph.addNode('Flatten', [pooled]), ...constants]);
+    const flattened = graph.addNode('Flatten', [pooled]);
+    return graph.addNode('Gemm', [flattened, ...addParameters(network.classifier)]);
   }
 
   const featureMaps: string[] = [];
-  let blockInput = NETWORK_INPUT_NAME;
+  let blockInput = graph.addInput('image');
   network.blocks.forEach(([expansion, depthwise, projection], blockIndex) => {
     const stride = network.strideTwoBlocks.includes(blockIndex) ? 2 : 1;
     const expanded = addActivatedConvolution(blockInput, expansion, blockIndex === 0 ? 2 : 1);
@@ -60,5 +63,7 @@ export function assembleNetwork(
     blockInput = isResidual ? graph.addNode('Add', [blockInput, projected]) : projected;
   });
   const head = addActivatedConvolution(blockInput, network.head);
-  return graph.serialise([NETWORK_INPUT_NAME], [addClassifier(head), ...featureMaps, head]);
+  graph.addOutput('logits', addClassifier(head));
+  [...featureMaps, head].forEach((value, index) => graph.addOutput(`features${index}`, value));
+  return graph.serialise();
 }

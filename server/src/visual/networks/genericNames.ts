@@ -90,7 +90,7 @@ export const GENERIC_NAMES: Record<string, number[]> = {
   Microwave: [651],
   Mittens: [658],
   'Mobile phone': [487],
-  Monitor: [527, 664, 782],
+  Monitor: [664, 782],
   'MP3 player': [605],
   Mug: [504, 968],
   Necklace: [679],

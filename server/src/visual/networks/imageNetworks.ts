@@ -12,7 +12,6 @@ import {
 import { computeCentreWeights } from '../appearance/centreWeights';
 import { computeDotProduct } from '../matrix';
 import { resizeImage } from '../resizeImage';
-import { NETWORK_INPUT_NAME } from './assembleNetwork';
 import {
   getNetworkDirectory,
   hasImageNetworks,
@@ -60,7 +59,7 @@ async function runNetwork(
   }
   const runtime = await loadOnnxRuntime();
   const input = new runtime.Tensor(planes, [1, 3, inputSize, inputSize]);
-  const outputs = await session.run({ [NETWORK_INPUT_NAME]: input });
+  const outputs = await session.run({ image: input });
   const [logits, ...featureMaps] = session.outputNames.map((name) => outputs[name]!);
   return {
     classLogits: logits!.data as Float32Array,

@@ -12,37 +12,44 @@ const MAX_GENERIC_PROBABILITY = 0.99;
 export type Evidence = Record<string, number>;
 
 export interface ProductSignals {
-  hasBrand: boolean;
+  isPackaged: boolean;
   appearance: AppearanceAgreement | null;
+  /** The highest similarity among the shortlisted products that have reference photos. */
+  bestPhotoSimilarity: number;
   alignment: PackAlignment | null;
   text: TextAgreement;
 }
 
-function weighAppearance({ appearance, hasBrand, text }: ProductSignals): Evidence {
+function prefixTerms(prefix: string, evidence: Evidence): Evidence {
+  return Object.fromEntries(
+    Object.entries(evidence).map(([term, value]) => [`${prefix}.${term}`, value]),
+  );
+}
+
+function weighAppearance(signals: ProductSignals): Evidence {
+  const { appearance, isPackaged, bestPhotoSimilarity, text } = signals;
   if (appearance === null) {
-    return {
-      textOnly: 1,
-      textOnlyName: text.nameCoverage,
-      textOnlyBrandAndName: text.brandCoverage * text.nameCoverage,
-    };
+    return { 'text.bias': 1, 'text.brandAndName': text.brandCoverage * text.nameCoverage };
   }
-  const source = `${appearance.usesNetworks ? 'network' : 'colour'}.${appearance.viewKind}`;
-  return {
-    [source]: 1,
-    [`${source}.similarity`]: appearance.similarity,
-    [`${appearance.viewKind}.branded`]: Number(hasBrand),
-  };
+  const { viewKind, usesNetworks, similarity } = appearance;
+  const group = [viewKind, usesNetworks ? 'network' : 'colour', isPackaged ? 'packaged' : 'loose'];
+  return prefixTerms(group.join('.'), {
+    bias: 1,
+    similarity,
+    // A lead over the other products and a high similarity are separate evidence.
+    ...(viewKind === 'photos' && { shortfall: bestPhotoSimilarity - similarity }),
+  });
 }
 
 function weighAlignment(alignment: PackAlignment | null): Evidence {
   if (alignment === null || alignment.inlierCount <= CHANCE_INLIER_COUNT) return {};
   const excessCount = alignment.inlierCount - CHANCE_INLIER_COUNT;
   const reliability = Math.min(1, excessCount / (RELIABLE_INLIER_COUNT - CHANCE_INLIER_COUNT));
+  const inliers = Math.log(alignment.inlierCount / CHANCE_INLIER_COUNT);
   return {
     aligned: reliability,
-    inliers: Math.log(alignment.inlierCount / CHANCE_INLIER_COUNT),
-    brightnessCorrelation: reliability * alignment.brightnessCorrelation,
-    chromaCorrelation: reliability * alignment.chromaCorrelation,
+    inliers,
+    confirmedInliers: inliers * alignment.chromaCorrelation,
     chromaError: reliability * alignment.chromaError * CHROMA_ERROR_SCALE,
   };
 }
@@ -53,23 +60,37 @@ function weighText(text: TextAgreement): Evidence {
     nameCoverage: text.nameCoverage,
     packCoverage: text.packCoverage,
     matchedText: Math.log1p(text.matchedAmount),
-    unmatchedText: Math.log1p(text.unmatchedAmount),
-    distinctiveText: Math.log1p(text.distinctiveAmount),
     contradictedText: Math.log1p(text.contradictedAmount),
   };
 }
 
+/** These terms reject a look-alike that the catalogue lacks, however well its design matches. */
+function weighVetoes(text: TextAgreement): Evidence {
+  const unmatched = Math.log1p(text.unmatchedAmount);
+  const unmatchedShare = unmatched / (unmatched + Math.log1p(text.matchedAmount) + Number.EPSILON);
+  const missingShare = 1 - Math.max(text.nameCoverage, text.packCoverage);
+  return {
+    // A few stray words are normal, but a legible pack with other words is another product.
+    otherProduct: (unmatched * unmatchedShare) ** 2,
+    // The brand with other words in place of the product's own is another variant.
+    otherVariant: text.brandCoverage * unmatched * missingShare,
+  };
+}
+
+/** Text and alignment have separate weights for products with photos, renders or only text. */
 export function collectProductEvidence(signals: ProductSignals): Evidence {
+  const packEvidence = { ...weighAlignment(signals.alignment), ...weighText(signals.text) };
   return {
     ...weighAppearance(signals),
-    ...weighAlignment(signals.alignment),
-    ...weighText(signals.text),
+    ...(signals.isPackaged &&
+      prefixTerms(signals.appearance ? 'pack' : 'text', weighVetoes(signals.text))),
+    ...prefixTerms(signals.appearance?.viewKind ?? 'text', packEvidence),
   };
 }
 
 export function collectGenericEvidence(probability: number): Evidence {
   const bounded = Math.min(probability, MAX_GENERIC_PROBABILITY);
-  return { generic: 1, genericLogOdds: Math.log(bounded / (1 - bounded)) };
+  return { 'generic.bias': 1, 'generic.logOdds': Math.log(bounded / (1 - bounded)) };
 }
 
 export function scoreEvidence(evidence: Evidence, weights: Evidence): number {

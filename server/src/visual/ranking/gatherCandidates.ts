@@ -18,6 +18,11 @@ export interface SearchContext {
   alignPacks(photo: Template, packs: Template[]): Promise<(PackAlignment | null)[]>;
 }
 
+/** Loose goods have no printed design for keypoints to match. */
+function isPackaged({ gtin, brand }: ProductIdentity): boolean {
+  return gtin !== null || brand !== null;
+}
+
 /** Lists what `photo` may show, with the evidence for each candidate. */
 export async function gatherCandidates(
   { database, index, alignPacks }: SearchContext,
@@ -26,15 +31,19 @@ export async function gatherCandidates(
   const shortlist = await shortlistProducts(database, index, photo);
   const products = shortlist.map(({ product }) => product);
   const textAgreements = compareText(photo.words, products);
-  const templates = products.flatMap(({ template }) => template ?? []);
+  const templates = products.filter(isPackaged).flatMap(({ template }) => template ?? []);
   const alignments = templates.length === 0 ? [] : await alignPacks(photo.template, templates);
+  const photoSimilarities = shortlist.flatMap(({ appearance }) =>
+    appearance?.viewKind === 'photos' ? appearance.similarity : [],
+  );
 
   const productCandidates = shortlist.map(({ product, appearance }, productIndex) => {
     const { gtin, name, brand, imageId, template } = product;
     const evidence = collectProductEvidence({
-      hasBrand: brand !== null,
+      isPackaged: isPackaged(product),
       appearance,
-      alignment: template && alignments[templates.indexOf(template)]!,
+      bestPhotoSimilarity: Math.max(0, ...photoSimilarities),
+      alignment: template && (alignments[templates.indexOf(template)] ?? null),
       text: textAgreements[productIndex]!,
     });
     return { gtin, name, brand, imageId, evidence };

@@ -3,8 +3,8 @@ import { MAX_VISUAL_ALTERNATIVES, type VisualResult } from '@siskin/contract';
 import { buildImageUrl } from '../../catalogue/images/imageRepository';
 import { foldText } from '../../catalogue/search/foldText';
 import type { ProductIdentity } from '../index/candidateRepository';
-import { scoreEvidence } from './evidence';
-import weights from './evidenceWeights.json';
+import { scoreEvidence, type Evidence } from './evidence';
+import fittedWeights from './evidenceWeights.json';
 import type { Candidate } from './gatherCandidates';
 import { computeSoftmax } from './softmax';
 
@@ -23,19 +23,32 @@ export function createVisualResult(products: ProductIdentity[], confidence: numb
   return { label, confidence, alternatives, candidates };
 }
 
-/** Orders the candidates by a multinomial logit model, and keeps the best of each name. */
-export function rankCandidates(candidates: Candidate[]): VisualResult {
+/**
+ * Applies the multinomial logit model with `weights`, and returns the best candidate of each name,
+ * the most probable first. The probability that remains is that of none of them.
+ */
+export function estimateProbabilities(
+  candidates: Candidate[],
+  weights: Evidence,
+): (Candidate & { probability: number })[] {
   const ranked = candidates
     .map((candidate) => ({
-      ...candidate,
+      candidate,
       key: foldText(candidate.name),
       score: scoreEvidence(candidate.evidence, weights),
     }))
     .sort((left, right) => right.score - left.score)
     .filter(({ key }, index, all) => all.findIndex((other) => other.key === key) === index);
   const probabilities = computeSoftmax([...ranked.map(({ score }) => score), NO_MATCH_SCORE]);
-  const plausible = ranked
-    .filter((_, index) => probabilities[index]! >= MIN_PLAUSIBLE_PROBABILITY)
+  return ranked.map(({ candidate }, index) => ({
+    ...candidate,
+    probability: probabilities[index]!,
+  }));
+}
+
+export function rankCandidates(candidates: Candidate[]): VisualResult {
+  const plausible = estimateProbabilities(candidates, fittedWeights)
+    .filter(({ probability }) => probability >= MIN_PLAUSIBLE_PROBABILITY)
     .slice(0, 1 + MAX_VISUAL_ALTERNATIVES);
-  return createVisualResult(plausible, plausible.length === 0 ? 0 : probabilities[0]!);
+  return createVisualResult(plausible, plausible[0]?.probability ?? 0);
 }

@@ -10,7 +10,7 @@ import { computeDotProduct, normaliseVector } from '../matrix';
 import { selectProductIdsByText } from '../text/productTextRepository';
 
 /** Each source has its own quota, so that no signal and no kind of product displaces another. */
-const SHORTLIST_SIZES = { photos: 8, renders: 14, packText: 12, catalogueText: 6 };
+const SHORTLIST_SIZES = { photos: 8, renders: 24, packText: 12, catalogueText: 6 };
 
 type PhotoEmbeddings = Partial<Record<ViewKind, Float32Array>>;
 

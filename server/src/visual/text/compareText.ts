@@ -1,6 +1,6 @@
 import { distance as computeEditDistance } from 'fastest-levenshtein';
 
-import { splitWords, type PackageWord } from './readPackageWords';
+import { splitWords, type PackageWord } from './packageWords';
 
 /** Words with a larger share of edits are unrelated. */
 const MAX_EDIT_RATIO = 0.45;
@@ -23,8 +23,6 @@ export interface TextAgreement {
   /** The amounts of the photo's text that the product does and does not account for. */
   matchedAmount: number;
   unmatchedAmount: number;
-  /** As `matchedAmount`, with each word shared between the candidates that have it. */
-  distinctiveAmount: number;
   /** The amount of the photo's text that only other candidates account for. */
   contradictedAmount: number;
 }
@@ -81,9 +79,6 @@ export function compareText(photoWords: PackageWord[], products: ProductText[]):
       packCoverage: measureCoverage(packWords, photoTexts),
       matchedAmount: sumOverWords((similarity) => similarity),
       unmatchedAmount: sumOverWords((similarity) => 1 - similarity),
-      distinctiveAmount: sumOverWords(
-        (similarity, column) => similarity / Math.sqrt(Math.max(1, sumValues(column))),
-      ),
       contradictedAmount: sumOverWords((similarity, column) => Math.max(...column) - similarity),
     };
   });

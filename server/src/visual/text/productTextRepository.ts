@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { QueryExecutor } from '../../database/connectDatabase';
-import type { PackageWord } from './readPackageWords';
+import type { PackageWord } from './packageWords';
 
 const MAX_WORD_COUNT = 12;
 /** Bounds the rows that are read for one word, whatever the size of the catalogue. */

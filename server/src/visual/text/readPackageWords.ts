@@ -1,26 +1,11 @@
-import { foldText } from '../../catalogue/search/foldText';
 import type { RgbImage } from '../../images/decodeImage';
 import { readTextLines, type TextLine } from '../../ocr/readTextLines';
+import { splitWords, type PackageWord } from './packageWords';
 
 const MAX_LINE_COUNT = 16;
 const MAX_WORD_COUNT = 40;
-const MIN_WORD_LENGTH = 3;
 /** As a fraction of the image's side. Text near the edges is usually on neighbouring packs. */
 const CENTRE_DEVIATION = 0.35;
-
-export interface PackageWord {
-  text: string;
-  /** From 0 to 1: higher for large, central and confidently read text. */
-  prominence: number;
-}
-
-/** Returns the distinct folded words of `text`, without short words and numbers such as prices. */
-export function splitWords(text: string): string[] {
-  const words = foldText(text).split(' ');
-  return [...new Set(words)].filter(
-    (word) => word.length >= MIN_WORD_LENGTH && /\p{L}{2}/u.test(word),
-  );
-}
 
 /** Returns the distinct words of `lines`, the most prominent first. */
 export function extractPackageWords(

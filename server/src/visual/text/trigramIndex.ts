@@ -1,4 +1,4 @@
-import type { PackageWord } from './readPackageWords';
+import type { PackageWord } from './packageWords';
 
 function listTrigrams(word: string): string[] {
   const padded = ` ${word} `;
