@@ -50,10 +50,13 @@ export default async function runOcrTask(
     return { lines: await readLines(input.batch, checkCancellation), unreadBatches: [] };
   }
   const photo = await decodeImage(input.imageBytes);
-  const { image, regions, angle } = await locatePageLines(photo, checkCancellation);
+  const { image, regions, angle, characterAspectRatio } = await locatePageLines(
+    photo,
+    checkCancellation,
+  );
   const unreadLines = arrangeRegions(regions, angle).map(({ region, ...box }) => ({
     box,
-    lineImage: sampleLineImage(image, region),
+    lineImage: sampleLineImage(image, region, characterAspectRatio),
   }));
   const batches = splitBatches(unreadLines);
   return batches.length <= MAX_SINGLE_TASK_BATCH_COUNT

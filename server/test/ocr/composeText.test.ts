@@ -63,6 +63,7 @@ describe('paragraphs', () => {
 describe('lists and tables', () => {
   const lists = {
     'short items': ['milk', 'brown bread', 'eggs'],
+    'lower-case items': ['six fresh basil leaves', 'two ripe red tomatoes', 'a pinch of sea salt'],
     'long items': [
       'Buy milk at the corner shop',
       'Call the dentist on Tuesday',
@@ -123,6 +124,16 @@ describe('columns', () => {
     const text = composePage([heading, ...COLUMN_ROWS, footer]);
 
     assert.equal(text, [heading, RAIN, SHEEP, footer].join('\n\n'));
+  });
+
+  it('reads a page number at the top right before both columns', () => {
+    const text = composePage(['17'.padStart(48), '', ...COLUMN_ROWS]);
+
+    assert.equal(text, ['17', RAIN, SHEEP].join('\n\n'));
+  });
+
+  it('reads a page number at the bottom left after both columns', () => {
+    assert.equal(composePage([...COLUMN_ROWS, '', '18']), [RAIN, SHEEP, '18'].join('\n\n'));
   });
 
   it('finishes a column whose blank lines are level with those of the next', () => {

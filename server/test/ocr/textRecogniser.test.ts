@@ -119,6 +119,16 @@ describe('a receipt', () => {
   });
 });
 
+describe('a business card', () => {
+  it('keeps the symbols of an e-mail address and a URL', async () => {
+    const lines = ['orders@example.org', 'www.example.org/menu'];
+
+    const { text } = await recogniseImage(await renderPage([{ lines, left: 80, top: 100 }]));
+
+    assert.equal(text, lines.join('\n'));
+  });
+});
+
 describe('an image without text', () => {
   const EMPTY_RESULT = { text: '', lang: null, truncated: false };
 

@@ -100,6 +100,31 @@ function drawWord(corpus: Corpus, language: LanguageCorpus, random: Random): str
     : casedWord;
 }
 
+/** In these patterns, W stands for a word. Without them, the adapter would unlearn rare symbols. */
+const ADDRESS_PATTERNS = [
+  ...['W@W.com', 'W.W@W.org', 'W@W.co.uk', 'W_W@W.net', '@W', '#W', 'www.W.com/W', 'W & W', 'W/W'],
+  ...[
+    'https://W.org/?W=W&W',
+    '<W>',
+    '{W}',
+    '[W]',
+    'W | W',
+    'W\\W',
+    '~W',
+    'W^W',
+    '`W`',
+    'W+W',
+    'W*',
+  ],
+];
+
+function generateAddress(corpus: Corpus, random: Random): string {
+  const englishWords = corpus.languages[0]!.proseWords;
+  return random
+    .pick(ADDRESS_PATTERNS)
+    .replace(/W/g, () => random.pick(englishWords).replace(/\W/g, ''));
+}
+
 /** Returns a line of prose, of words that are rich in accents, or of a receipt. */
 export function generateLineText(corpus: Corpus, random: Random): string {
   const language = random.pick(corpus.languages);
@@ -118,6 +143,7 @@ export function generateLineText(corpus: Corpus, random: Random): string {
     words = language.proseWords.slice(startIndex, startIndex + Math.floor(random.uniform(2, 11)));
   } else {
     words = Array.from({ length: Math.floor(random.uniform(1, 5)) }, () => {
+      if (random.chance(0.08)) return generateAddress(corpus, random);
       if (kind === 'words' || random.chance(0.3)) return drawWord(corpus, language, random);
       return random.chance(0.5)
         ? generatePrice(random)

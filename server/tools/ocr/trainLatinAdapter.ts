@@ -12,14 +12,14 @@ import { listFontFamilies, renderLineImage } from './renderLineImage';
 
 const SEED = 1;
 
-const command = new Command('npm run ocr:train --workspace server --')
+const command = new Command('npx tsx server/tools/ocr/trainLatinAdapter.ts')
   .description('Trains the Latin adapter on rendered lines, and replaces latinAdapter.onnx.')
   .option(
     '--share-directory <directory>',
     'holds fonts/, dict/ and debian-reference/',
     '/usr/share',
   )
-  .option('--lines <count>', 'the number of lines to render, each about 0.4 MB in memory', '12000')
+  .option('--lines <count>', 'the number of lines to render, each about 0.4 MB in memory', '9000')
   .option('--epochs <count>', 'the number of passes over the lines', '8');
 const countSchema = z.coerce.number().int().positive();
 const { shareDirectory, lines, epochs } = z

@@ -1,13 +1,17 @@
 import { type Point, rotatePoint } from '../geometry';
-import { computeMedian, computeSum, computeWeightedMedian } from '../statistics';
+import { clamp, computeMedian, computeSum, computeWeightedMedian } from '../statistics';
 import type { TextRegion } from './textRegion';
 
 /** A less elongated component, such as one digit, has no direction of its own. */
 const MIN_DIRECTED_ELONGATION = 3;
 
 /** The detector marks a shrunken core of each line. These ratios expand it to the glyphs. */
-const VERTICAL_EXPANSION_RATIO = 1.8;
 const HORIZONTAL_EXPANSION_RATIO = 2.4;
+const MIN_VERTICAL_EXPANSION_RATIO = 1.7;
+const MAX_VERTICAL_EXPANSION_RATIO = 2.5;
+
+/** Large text is outlined more tightly, which would cut the accents off its capitals. */
+const VERTICAL_EXPANSION_RATIO_PER_PIXEL = 0.19;
 
 /** Distances along a line, in multiples of the thickness of its core. */
 const CENTRE_LINE_SPACING = 2;
@@ -90,7 +94,12 @@ function fitTextRegion(points: readonly Point[], angle: number): TextRegion {
     const y = isStraight ? medianY : estimateCentreY(columns, x, SMOOTHING_DEVIATION * thickness);
     return rotatePoint({ x, y }, angle);
   });
-  return { centreLine, height: thickness + 2 * VERTICAL_EXPANSION_RATIO * areaPerPerimeter };
+  const verticalRatio = clamp(
+    VERTICAL_EXPANSION_RATIO_PER_PIXEL * thickness,
+    MIN_VERTICAL_EXPANSION_RATIO,
+    MAX_VERTICAL_EXPANSION_RATIO,
+  );
+  return { centreLine, height: thickness + 2 * verticalRatio * areaPerPerimeter };
 }
 
 /** Returns `angle` plus the multiple of π that brings it closest to `referenceAngle`. */

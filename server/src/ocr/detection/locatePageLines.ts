@@ -2,12 +2,13 @@ import { UPLOAD_LONG_EDGE_PIXELS } from '@siskin/contract';
 
 import type { RgbImage } from '../../images/decodeImage';
 import { rotatePoint } from '../geometry';
-import { countCharacters, recogniseLine } from '../recognition/recogniseLine';
+import type { DecodedLine } from '../recognition/decodeFrames';
+import { countCharacters, isLegible, recogniseLine } from '../recognition/recogniseLine';
 import { sampleLineImage } from '../recognition/sampleLineImage';
-import { computeWeightedMedian } from '../statistics';
+import { clamp, computeWeightedMedian } from '../statistics';
 import { transformImage } from '../transformImage';
 import { type Detection, detectTextRegions } from './detectTextRegions';
-import { isUpsideDown } from './isUpsideDown';
+import { probeLines } from './probeLines';
 import {
   findRegionCentre,
   measureRegionAngle,
@@ -22,6 +23,9 @@ const COARSE_LONG_EDGE = 640;
 const MIN_FINE_LONG_EDGE = 960;
 const DEFAULT_FINE_LONG_EDGE = 1280;
 
+/** Letters that fill the photo are found only at this scale. */
+const CLOSE_UP_LONG_EDGE = 288;
+
 /** Line heights in pixels of the detector's input. */
 const TARGET_LINE_HEIGHT = 26;
 const MIN_LARGE_LINE_HEIGHT = 30;
@@ -35,9 +39,13 @@ const CONFIDENCE_EXPONENT = 4;
 /** Overlapping fragments repeat letters, so a whole line may score a little less and still win. */
 const MIN_WHOLE_LINE_SCORE_RATIO = 0.85;
 
+/** A large region that no finer pass has found is often a pictogram. */
+const MIN_UNCONFIRMED_CONFIDENCE = 0.92;
+
 export interface PageLines extends Detection {
   /** The image that `regions` refer to, which is a rotated copy if the text was slanted. */
   image: RgbImage;
+  characterAspectRatio: number;
 }
 
 function measureLongEdge({ width, height }: RgbImage): number {
@@ -50,7 +58,7 @@ function selectFineLongEdge(image: RgbImage, regions: readonly TextRegion[]): nu
     regions.map((region) => ({ value: region.height, weight: measureRegionAspectRatio(region) })),
   );
   const longEdge = (measureLongEdge(image) * TARGET_LINE_HEIGHT) / lineHeight;
-  return Math.min(Math.max(longEdge, MIN_FINE_LONG_EDGE), UPLOAD_LONG_EDGE_PIXELS);
+  return clamp(longEdge, MIN_FINE_LONG_EDGE, UPLOAD_LONG_EDGE_PIXELS);
 }
 
 function containsCentre(region: TextRegion, other: TextRegion): boolean {
@@ -60,29 +68,44 @@ function containsCentre(region: TextRegion, other: TextRegion): boolean {
   return Math.abs(x) < measureRegionLength(region) / 2 && Math.abs(y) < region.height / 2;
 }
 
+function scoreLine(line: DecodedLine): number {
+  return countCharacters(line) * line.confidence ** CONFIDENCE_EXPONENT;
+}
+
 async function scoreRegions(image: RgbImage, regions: readonly TextRegion[]): Promise<number> {
   let score = 0;
   for (const region of regions) {
-    const line = await recogniseLine(sampleLineImage(image, region));
-    score += countCharacters(line) * line.confidence ** CONFIDENCE_EXPONENT;
+    score += scoreLine(await recogniseLine(sampleLineImage(image, region)));
   }
   return score;
 }
 
-/** The fine pass misses or fragments large text. A coarse region replaces those that read worse. */
+/** Returns the regions of a pass at `longEdge` that are too tall for a finer pass. */
+function selectLargeRegions(
+  image: RgbImage,
+  { regions }: Detection,
+  longEdge: number,
+): TextRegion[] {
+  const minHeight = (MIN_LARGE_LINE_HEIGHT * measureLongEdge(image)) / longEdge;
+  return regions.filter(({ height }) => height >= minHeight);
+}
+
+/** The fine pass misses or fragments large text. A large region replaces those that read worse. */
 async function mergeLargeRegions(
   image: RgbImage,
-  coarseRegions: readonly TextRegion[],
+  largeRegions: readonly TextRegion[],
   fineRegions: TextRegion[],
 ): Promise<TextRegion[]> {
-  const minHeight = (MIN_LARGE_LINE_HEIGHT * measureLongEdge(image)) / COARSE_LONG_EDGE;
   let regions = fineRegions;
-  for (const region of coarseRegions.filter(({ height }) => height >= minHeight)) {
+  for (const region of largeRegions) {
     const fragments = regions.filter(
       (other) => containsCentre(region, other) || containsCentre(other, region),
     );
-    const minScore = MIN_WHOLE_LINE_SCORE_RATIO * (await scoreRegions(image, fragments));
-    if ((await scoreRegions(image, [region])) < minScore) continue;
+    const line = await recogniseLine(sampleLineImage(image, region));
+    if (!isLegible(line)) continue;
+    if (fragments.length === 0 && line.confidence < MIN_UNCONFIRMED_CONFIDENCE) continue;
+    const minRatio = fragments.length > 1 ? MIN_WHOLE_LINE_SCORE_RATIO : 1;
+    if (scoreLine(line) < minRatio * (await scoreRegions(image, fragments))) continue;
     regions = [...regions.filter((other) => !fragments.includes(other)), region];
   }
   return regions;
@@ -105,13 +128,26 @@ export async function locatePageLines(
   await checkCancellation();
   const fine = await detectTextRegions(image, selectFineLongEdge(image, coarse.regions));
   await checkCancellation();
+  const closeUp = await detectTextRegions(image, CLOSE_UP_LONG_EDGE);
+  const largeRegions = [
+    ...selectLargeRegions(image, coarse, COARSE_LONG_EDGE),
+    ...selectLargeRegions(image, closeUp, CLOSE_UP_LONG_EDGE),
+  ];
 
-  const isReversed = await isUpsideDown(image, [...fine.regions, ...coarse.regions]);
-  const orientRegions = ({ regions }: Detection): TextRegion[] =>
-    isReversed ? regions.map(reverseRegion) : regions;
+  const { isUpsideDown, characterAspectRatio } = await probeLines(image, [
+    ...fine.regions,
+    ...largeRegions,
+  ]);
+  const orientRegions = (regions: TextRegion[]): TextRegion[] =>
+    isUpsideDown ? regions.map(reverseRegion) : regions;
   return {
     image,
-    regions: await mergeLargeRegions(image, orientRegions(coarse), orientRegions(fine)),
-    angle: fine.angle + (isReversed ? Math.PI : 0),
+    characterAspectRatio,
+    regions: await mergeLargeRegions(
+      image,
+      orientRegions(largeRegions),
+      orientRegions(fine.regions),
+    ),
+    angle: fine.angle + (isUpsideDown ? Math.PI : 0),
   };
 }

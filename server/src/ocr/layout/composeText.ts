@@ -6,6 +6,7 @@ import { splitBlocks } from './splitBlocks';
 const MIN_CELL_GAP = 2;
 const MIN_INDENT = 0.6;
 const MIN_BLANK_LINE_PITCH = 2.1;
+const MAX_PROSE_PITCH = 3;
 
 /** A pitch this much larger than the pitches around it separates paragraphs. */
 const MIN_PARAGRAPH_PITCH_RATIO = 1.35;
@@ -16,6 +17,7 @@ const NEIGHBOUR_ROW_COUNT = 2;
 
 const MIN_PROSE_LINE_LENGTH = 18;
 const MIN_PROSE_WORD_COUNT = 3;
+const MAX_LIST_ITEM_LENGTH = 40;
 
 /** Allows for the space, and for letters that are wider than average. */
 const WORD_FIT_TOLERANCE = 3;
@@ -25,6 +27,7 @@ const MIN_CONTINUATION_FRACTION = 1 / 3;
 
 const LIST_MARKER_PATTERN = /^(?:•|[-*—] |\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})\) |\d{1,2}\. ?\p{L})/u;
 const TRAILING_PRICE_PATTERN = /(?:\d[.,]\d\d|\d ?€|[€£$] ?\d+)(?: [A-Z])?$/;
+const PROSE_PUNCTUATION_PATTERN = /^•|\p{L}[.,;!?]|\p{L}-$/u;
 const HYPHENATED_END_PATTERN = /\p{L}-$/u;
 const LOWER_CASE_START_PATTERN = /^\p{Ll}/u;
 
@@ -61,6 +64,7 @@ function continuesSentence(row: Row, nextRow: Row): boolean {
   return LOWER_CASE_START_PATTERN.test(nextRow.text) || /\p{Ll}[,-]$| \p{Ll}{1,3}$/u.test(row.text);
 }
 
+/** Returns the distance from the previous row to `rows[index]`. */
 function measurePitch(rows: readonly Row[], index: number): number {
   return rows[index]!.centreY - rows[index - 1]!.centreY;
 }
@@ -81,7 +85,7 @@ function isWrapped(rows: readonly Row[], index: number): boolean {
   const pitch = measurePitch(rows, index);
   const isLowerCase = LOWER_CASE_START_PATTERN.test(row.text);
   if (pitch > MIN_PARAGRAPH_PITCH_RATIO * Math.min(...pitches) && !isLowerCase) return false;
-  if (pitch > 1.5 * MIN_BLANK_LINE_PITCH * row.height) return false;
+  if (pitch > MAX_PROSE_PITCH * row.height) return false;
   if (isLowerCase && HYPHENATED_END_PATTERN.test(previousRow.text)) return true;
 
   const isIndented = [previousRow, nextRow ?? previousRow].every(
@@ -89,7 +93,7 @@ function isWrapped(rows: readonly Row[], index: number): boolean {
   );
   if (isIndented && /[.!?:"]$/.test(previousRow.text) && !isLowerCase) return false;
 
-  // Beside a picture the margin narrows, so a sentence that carries on is compared with either side.
+  // The margin narrows beside a picture, so mid-sentence the nearer adjacent edge is enough.
   const adjacentEdges = [row.right, rows[index - 2]?.right ?? Infinity];
   const rightMargin = isLowerCase
     ? Math.min(...adjacentEdges)
@@ -97,6 +101,18 @@ function isWrapped(rows: readonly Row[], index: number): boolean {
   const characterWidth = measureWidth(previousRow) / previousRow.text.length;
   const firstWordLength = row.text.split(' ')[0]!.length;
   return previousRow.right + (firstWordLength + WORD_FIT_TOLERANCE) * characterWidth > rightMargin;
+}
+
+/** Tells wrapped prose from a list whose items happen to be of similar length. */
+function readsAsProse(rows: readonly Row[]): boolean {
+  const laterRows = rows.slice(1);
+  const continuations = laterRows.filter((row, index) => continuesSentence(rows[index]!, row));
+  return (
+    continuations.length >= MIN_CONTINUATION_FRACTION * laterRows.length &&
+    rows.some(
+      ({ text }) => text.length > MAX_LIST_ITEM_LENGTH || PROSE_PUNCTUATION_PATTERN.test(text),
+    )
+  );
 }
 
 function groupParagraphs(rows: readonly Row[]): Paragraph[] {
@@ -113,17 +129,14 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[] {
     candidates.push({ rows: [row], isAfterGap });
   });
 
-  return candidates.flatMap((paragraph) => {
-    const laterRows = paragraph.rows.slice(1);
-    const continuations = laterRows.filter((row, index) =>
-      continuesSentence(paragraph.rows[index]!, row),
-    );
-    if (continuations.length >= MIN_CONTINUATION_FRACTION * laterRows.length) return [paragraph];
-    return paragraph.rows.map((row, index) => ({
-      rows: [row],
-      isAfterGap: index === 0 && paragraph.isAfterGap,
-    }));
-  });
+  return candidates.flatMap((paragraph) =>
+    readsAsProse(paragraph.rows)
+      ? [paragraph]
+      : paragraph.rows.map((row, index) => ({
+          rows: [row],
+          isAfterGap: index === 0 && paragraph.isAfterGap,
+        })),
+  );
 }
 
 function joinWrappedText(text: string, continuation: string): string {

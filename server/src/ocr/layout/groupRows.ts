@@ -1,4 +1,4 @@
-import type { LineBox } from './lineBox';
+import { type LineBox, sortByCentreY } from './lineBox';
 
 /** Limits for two boxes in one row, in multiples of the smaller height. */
 const MAX_VERTICAL_OFFSET = 0.5;
@@ -30,7 +30,7 @@ function measureOffsetFromRow(box: LineBox, row: readonly LineBox[]): number {
 /** Groups `boxes` into rows from top to bottom, each ordered from left to right. */
 export function groupRows<Box extends LineBox>(boxes: readonly Box[]): Box[][] {
   const rows: Box[][] = [];
-  for (const box of boxes.toSorted((upper, lower) => upper.centreY - lower.centreY)) {
+  for (const box of sortByCentreY(boxes)) {
     const candidateRows = rows.slice(-CANDIDATE_ROW_COUNT);
     const offsets = candidateRows.map((row) => measureOffsetFromRow(box, row));
     const minOffset = Math.min(...offsets);

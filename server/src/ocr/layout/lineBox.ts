@@ -27,3 +27,7 @@ export function createLineBox(region: TextRegion, pageAngle: number): LineBox {
 export function measureWidth({ left, right }: LineBox): number {
   return right - left;
 }
+
+export function sortByCentreY<Box extends LineBox>(boxes: readonly Box[]): Box[] {
+  return boxes.toSorted((upper, lower) => upper.centreY - lower.centreY);
+}

@@ -1,6 +1,6 @@
 import { computeMedian } from '../statistics';
 import { groupRows, measureRowOffset } from './groupRows';
-import { type LineBox, measureWidth } from './lineBox';
+import { type LineBox, measureWidth, sortByCentreY } from './lineBox';
 
 /** A column of prose has at least this many full lines, each this many times wider than tall. */
 const MIN_FULL_LINE_COUNT = 3;
@@ -19,6 +19,8 @@ const BOX_MARGIN = 0.3;
 
 /** The spaces in a headline this much taller than the body text can be as wide as a gutter. */
 const MIN_HEADLINE_HEIGHT_RATIO = 2;
+
+const MAX_DETACHED_BOX_COUNT = 3;
 
 /** A vertical strip without text that separates two columns, and what lies around it. */
 interface ColumnSplit<Box> {
@@ -83,6 +85,36 @@ function findUncrossedRanges(boxes: readonly LineBox[], x: number): [number, num
   return [...ranges, [startIndex, boxes.length]];
 }
 
+/**
+ * Counts the boxes at the start of `boxes` that are not in `otherColumn` and that a gap sets apart,
+ * such as a short title or a page number. Those do not belong between the two columns.
+ */
+function countDetachedBoxes(boxes: readonly LineBox[], otherColumn: readonly LineBox[]): number {
+  const count = boxes.findIndex((box) => otherColumn.includes(box));
+  const gapIndex = boxes.slice(0, count).findLastIndex((box, index) => {
+    const nextBox = boxes[index + 1]!;
+    return Math.abs(nextBox.centreY - box.centreY) > box.height + nextBox.height;
+  });
+  return gapIndex < MAX_DETACHED_BOX_COUNT ? gapIndex + 1 : 0;
+}
+
+function detachHeaderAndFooter<Box extends LineBox>({
+  above,
+  left,
+  right,
+  below,
+}: ColumnSplit<Box>): ColumnSplit<Box> {
+  const band = sortByCentreY([...left, ...right]);
+  const headerCount = countDetachedBoxes(band, left);
+  const footerIndex = left.length - countDetachedBoxes(band.toReversed(), right);
+  return {
+    above: [...above, ...right.slice(0, headerCount)],
+    left: left.slice(0, footerIndex),
+    right: right.slice(headerCount),
+    below: [...left.slice(footerIndex), ...below],
+  };
+}
+
 /** Finds the gutter that separates the most lines. `boxes` are ordered from top to bottom. */
 function findColumnSplit<Box extends LineBox>(boxes: readonly Box[]): ColumnSplit<Box> | undefined {
   const bodyHeight = computeMedian(boxes.map(({ height }) => height));
@@ -102,7 +134,7 @@ function findColumnSplit<Box extends LineBox>(boxes: readonly Box[]): ColumnSpli
       bestLineCount = band.length;
     }
   }
-  return bestSplit;
+  return bestSplit && detachHeaderAndFooter(bestSplit);
 }
 
 /**
@@ -111,7 +143,7 @@ function findColumnSplit<Box extends LineBox>(boxes: readonly Box[]): ColumnSpli
  */
 export function splitBlocks<Box extends LineBox>(boxes: readonly Box[]): Box[][][] {
   if (boxes.length === 0) return [];
-  const split = findColumnSplit(boxes.toSorted((upper, lower) => upper.centreY - lower.centreY));
+  const split = findColumnSplit(sortByCentreY(boxes));
   if (split === undefined) return [groupRows(boxes)];
   return [split.above, split.left, split.right, split.below].flatMap((part) => splitBlocks(part));
 }

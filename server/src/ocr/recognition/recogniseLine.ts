@@ -14,6 +14,9 @@ import { FEATURE_COUNT, runPaddleRecogniser } from './runPaddleRecogniser';
 /** Adds the accents, currency signs and spaces that PP-OCRv4 misses. Built by `server/tools/ocr`. */
 export const LATIN_ADAPTER_PATH = fileURLToPath(new URL('./latinAdapter.onnx', import.meta.url));
 
+/** The adapter has seen only rendered text, and is overconfident on real print. */
+const ADAPTER_WEIGHT = 0.75;
+
 const MIN_CONFIDENCE = 0.7;
 
 /** Shapes and pictograms are often read as one or two characters. */
@@ -29,7 +32,10 @@ export async function recogniseLine(lineImage: RgbImage): Promise<DecodedLine> {
   const { corrections } = await adapter.run({
     features: new onnxRuntime.Tensor('float32', features, [FEATURE_COUNT, frameCount]),
   });
-  return decodeFrames(computeProbabilities(probabilities, corrections!.data as Float32Array));
+  const weightedCorrections = (corrections!.data as Float32Array).map(
+    (value) => ADAPTER_WEIGHT * value,
+  );
+  return decodeFrames(computeProbabilities(probabilities, weightedCorrections));
 }
 
 export function countCharacters({ words }: DecodedLine): number {

@@ -1,12 +1,19 @@
 import type { RgbImage } from '../../images/decodeImage';
 import { measureRegionAspectRatio, type TextRegion } from '../detection/textRegion';
 import { interpolatePoint, measureAngle } from '../geometry';
+import { clamp } from '../statistics';
 
 /** The input height of the recognition model. */
 export const LINE_IMAGE_HEIGHT = 48;
 
 const MIN_LINE_IMAGE_WIDTH = 16;
 const MAX_SUPERSAMPLING_FACTOR = 4;
+
+/** Body text is scaled to two frames a character. Fewer lose letters, and more only cost time. */
+const TARGET_CHARACTER_ASPECT_RATIO = 16 / LINE_IMAGE_HEIGHT;
+const MIN_HORIZONTAL_SCALE = 0.7;
+const MAX_HORIZONTAL_SCALE = 1.4;
+const MIN_BODY_LINE_ASPECT_RATIO = 10;
 
 /** Adds the bilinear sample of `image` at (`x`, `y`), clamped to its edges, to `sums`. */
 function addSample(
@@ -16,8 +23,8 @@ function addSample(
   sums: Float32Array,
   sumIndex: number,
 ): void {
-  const clampedX = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const clampedY = Math.min(Math.max(y - 0.5, 0), height - 1);
+  const clampedX = clamp(x - 0.5, 0, width - 1);
+  const clampedY = clamp(y - 0.5, 0, height - 1);
   const left = Math.floor(clampedX);
   const top = Math.floor(clampedY);
   const fractionX = clampedX - left;
@@ -35,15 +42,30 @@ function addSample(
   }
 }
 
-function measureLineImageWidth(region: TextRegion): number {
-  const width = LINE_IMAGE_HEIGHT * measureRegionAspectRatio(region);
-  return Math.max(MIN_LINE_IMAGE_WIDTH, Math.round(width));
+function selectLineImageWidth(region: TextRegion, characterAspectRatio: number): number {
+  const aspectRatio = measureRegionAspectRatio(region);
+  const scale =
+    aspectRatio >= MIN_BODY_LINE_ASPECT_RATIO && characterAspectRatio > 0
+      ? clamp(
+          TARGET_CHARACTER_ASPECT_RATIO / characterAspectRatio,
+          MIN_HORIZONTAL_SCALE,
+          MAX_HORIZONTAL_SCALE,
+        )
+      : 1;
+  return Math.max(MIN_LINE_IMAGE_WIDTH, Math.round(LINE_IMAGE_HEIGHT * aspectRatio * scale));
 }
 
-/** Resamples `region` along its centre line, so that a slanted or curved line comes out straight. */
-export function sampleLineImage(image: RgbImage, region: TextRegion): RgbImage {
+/**
+ * Resamples `region` along its centre line, so that a slanted or curved line comes out straight.
+ * `characterAspectRatio` describes the page's body text, if it is known.
+ */
+export function sampleLineImage(
+  image: RgbImage,
+  region: TextRegion,
+  characterAspectRatio = 0,
+): RgbImage {
   const { centreLine } = region;
-  const width = measureLineImageWidth(region);
+  const width = selectLineImageWidth(region, characterAspectRatio);
   const factor = Math.min(Math.ceil(region.height / LINE_IMAGE_HEIGHT), MAX_SUPERSAMPLING_FACTOR);
   const sums = new Float32Array(3 * width * LINE_IMAGE_HEIGHT);
 

@@ -3,7 +3,7 @@ import type { DecodedLine, WordCandidate } from './decodeFrames';
 import { type Lexicon, LEXICONS } from './lexicons';
 
 /** How much the lexicon counts beside the image. A clearly printed word always stays as it is. */
-const LEXICON_WEIGHT = 0.5;
+const LEXICON_WEIGHT = 0.7;
 
 /** Costs are negative log probabilities. By Zipf's law, a listed word costs `log(rank)` more. */
 const LISTED_WORD_COST = 2;
@@ -12,6 +12,7 @@ const UNKNOWN_LETTER_COST = 8;
 const NUMBER_COST = 4;
 const SHORT_CODE_COST = 7;
 const IRREGULAR_WORD_COST = 5;
+const MISSING_SPACE_COST = 8;
 const UNKNOWN_ACCENT_COST = 2;
 const MAX_LANGUAGE_SWITCH_COST = 3;
 
@@ -27,6 +28,8 @@ const SHORT_CODE_PATTERN = /^(?:\d+\p{L}{1,2}|\p{Lu}{1,3}\d+)$/u;
 
 /** Digits inside a word, or a capital after a small letter. */
 const IRREGULAR_PATTERN = /\d|\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
+
+const MISSING_SPACE_PATTERN = /\p{Ll}(?:[,;]\p{L}|[.!?]\p{Lu})|\d[.)]\p{Lu}\p{Ll}/u;
 
 function computeTokenCost(token: string, lexicon: Lexicon): number {
   if (NUMBER_PATTERN.test(token)) return NUMBER_COST;
@@ -59,6 +62,7 @@ function selectCandidate(candidates: readonly WordCandidate[], lexicon: Lexicon)
     candidates.map(({ text, probability }) => {
       const tokens = text.match(TOKEN_PATTERN) ?? [];
       const costs = tokens.map((token) => computeTokenCost(token, lexicon) - WORD_REFUND);
+      if (MISSING_SPACE_PATTERN.test(text)) costs.push(MISSING_SPACE_COST);
       return { text, cost: LEXICON_WEIGHT * computeSum(costs) - Math.log(probability) };
     }),
   );
