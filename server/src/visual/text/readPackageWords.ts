@@ -8,7 +8,7 @@ const MAX_WORD_COUNT = 40;
 const CENTRE_DEVIATION = 0.35;
 
 /** Returns the distinct words of `lines`, the most prominent first. */
-export function extractPackageWords(
+function extractPackageWords(
   lines: TextLine[],
   { width, height }: Omit<RgbImage, 'pixels'>,
 ): PackageWord[] {
