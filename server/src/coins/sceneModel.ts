@@ -55,7 +55,7 @@ const UNDERSIZE_ERROR_SHARE = 0.4;
 
 const RARE_COIN_WEIGHT = 0.1;
 const FOREIGN_COIN_PRIOR = 0.01;
-const NON_COIN_PRIOR = 0.03;
+const NON_COIN_PRIOR = 0.01;
 
 export function createMeasurements(diameter: number, chroma: Chroma): Measurements {
   return {
