@@ -30,7 +30,8 @@ export async function analysePhoto(
   await checkCancellation();
   const words = await readPackageWords(image, TEXT_DETECTION_LONG_EDGE);
   await checkCancellation();
-  const networks = await loadImageNetworks(modelDirectory);
+  // The networks are optional, and `warmUp` has reported any that are damaged.
+  const networks = await loadImageNetworks(modelDirectory).catch(() => null);
   const { descriptor, networkOutputs } = await describeImage(image, networks);
   await checkCancellation();
   return {

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { analysePhoto, type PhotoAnalysis } from './analysePhoto';
 import { alignPacks, type PackAlignment, type Template } from './keypoints/alignPacks';
+import { loadImageNetworks } from './networks/imageNetworks';
 
 const WARM_UP_IMAGE_SIZE = 64;
 
@@ -10,6 +11,7 @@ export type VisualTaskInput =
   | { step: 'align'; photo: Template; packs: Template[] };
 
 export async function warmUp({ modelDirectory }: { modelDirectory: string }): Promise<void> {
+  await loadImageNetworks(modelDirectory).catch((error: Error) => console.error(error.message));
   const size = { width: WARM_UP_IMAGE_SIZE, height: WARM_UP_IMAGE_SIZE };
   const blankImage = sharp({ create: { ...size, channels: 3, background: 'white' } });
   await analysePhoto(await blankImage.png().toBuffer(), modelDirectory, async () => {});

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { it, type TestContext } from 'node:test';
 
 import { MIN_VISUAL_CONFIDENCE } from '@siskin/contract';
@@ -57,6 +59,13 @@ it('gives a generic name to an item that the catalogue lacks', async (context) =
   const { identifyLimes } = await createSearch(context, modelDirectory);
   const { candidates } = await identifyLimes();
   assert.deepEqual(candidates, [{ label: 'Backpack', barcode: null, imageUrl: null }]);
+});
+
+it('searches without the networks if their files are damaged', async (context) => {
+  const modelDirectory = await createNetworkDirectory(context, GENERIC_NAMES.Backpack?.[0]);
+  await writeFile(join(modelDirectory, 'visual', 'mobilenet-v2.onnx'), 'damaged');
+  const { identifyLimes } = await createSearch(context, modelDirectory);
+  assert.equal((await identifyLimes()).label, '');
 });
 
 it('ignores the appearance in an index that other networks built', async (context) => {
