@@ -61,6 +61,24 @@ function createAffineNode(
   });
 }
 
+/** Makes a 1×1 convolution compute what it would for an input of `x * scale + offset`. */
+function foldAffine(
+  weights: TensorProto,
+  biases: TensorProto,
+  scale: number,
+  offset: number,
+): void {
+  const weightValues = new Float32Array(new Uint8Array(weights.rawData).buffer);
+  const biasValues = new Float32Array(new Uint8Array(biases.rawData).buffer);
+  const inputCount = weightValues.length / biasValues.length;
+  weightValues.forEach((weight, index) => {
+    biasValues[Math.floor(index / inputCount)]! += weight * offset;
+    weightValues[index] = weight * scale;
+  });
+  weights.rawData = new Uint8Array(weightValues.buffer);
+  biases.rawData = new Uint8Array(biasValues.buffer);
+}
+
 /** Returns `x * clip(x + 3, 0, 6) / 6` as `x * hardSigmoid(x)`. */
 function createHardSwishNodes([add, clip, , divide]: NodeProto[]): NodeProto[] {
   const input = add!.input[0]!;
@@ -81,7 +99,8 @@ function createHardSwishNodes([add, clip, , divide]: NodeProto[]): NodeProto[] {
 
 /**
  * PP-OCRv4 was exported with eight element-wise nodes after each convolution, and they take longer
- * than the convolutions. This replaces them with equivalent nodes that ONNX Runtime fuses.
+ * than the convolutions. This replaces them with equivalent nodes that ONNX Runtime fuses, or
+ * folds them into the next convolution.
  */
 function fuseElementwiseNodes(graph: GraphProto): void {
   const constants = extractConstants(graph);
@@ -100,7 +119,19 @@ function fuseElementwiseNodes(graph: GraphProto): void {
       graph.node.push(...createHardSwishNodes(pendingNodes.splice(0, HARD_SWISH_OPERATORS.length)));
     } else if (startsWith(AFFINE_OPERATORS) && scale !== undefined && offset !== undefined) {
       const nodes = pendingNodes.splice(0, AFFINE_OPERATORS.length);
-      graph.node.push(createAffineNode(graph, nodes, { scale, offset, channelCount }));
+      const affine = createAffineNode(graph, nodes, { scale, offset, channelCount });
+      const [consumer, ...otherConsumers] = pendingNodes.filter(({ input }) =>
+        input.includes(affine.output[0]!),
+      );
+      const [, weights, biases] = consumer!.input.map((name) => constants.get(name));
+      const isPointwise =
+        consumer!.opType === 'Conv' && weights!.dims.slice(2).every((size) => size === 1n);
+      if (isPointwise && biases && otherConsumers.length === 0) {
+        foldAffine(weights!, biases, scale, offset);
+        consumer!.input[0] = affine.input[0]!;
+      } else {
+        graph.node.push(affine);
+      }
     } else {
       const node = pendingNodes.shift()!;
       if (node.opType === 'Conv') channelCount = Number(constants.get(node.input[1]!)!.dims[0]);

@@ -25,6 +25,7 @@ const DEFAULT_FINE_LONG_EDGE = 1280;
 
 /** Letters that fill the photo are found only at this scale. */
 const CLOSE_UP_LONG_EDGE = 288;
+const MAX_CLOSE_UP_LINE_COUNT = 4;
 
 /** Line heights in pixels of the detector's input. */
 const TARGET_LINE_HEIGHT = 26;
@@ -128,11 +129,11 @@ export async function locatePageLines(
   await checkCancellation();
   const fine = await detectTextRegions(image, selectFineLongEdge(image, coarse.regions));
   await checkCancellation();
-  const closeUp = await detectTextRegions(image, CLOSE_UP_LONG_EDGE);
-  const largeRegions = [
-    ...selectLargeRegions(image, coarse, COARSE_LONG_EDGE),
-    ...selectLargeRegions(image, closeUp, CLOSE_UP_LONG_EDGE),
-  ];
+  const largeRegions = selectLargeRegions(image, coarse, COARSE_LONG_EDGE);
+  if (coarse.regions.length <= MAX_CLOSE_UP_LINE_COUNT) {
+    const closeUp = await detectTextRegions(image, CLOSE_UP_LONG_EDGE);
+    largeRegions.push(...selectLargeRegions(image, closeUp, CLOSE_UP_LONG_EDGE));
+  }
 
   const { isUpsideDown, characterAspectRatio } = await probeLines(image, [
     ...fine.regions,

@@ -15,7 +15,7 @@ const FEATURE_OUTPUT_NAMES = ['p2o.AveragePool.1', 'squeeze_0.tmp_0'];
 
 /** A layer in the middle of the backbone, which still shows the marks above and below letters. */
 const DETAIL_OUTPUT_NAME = 'p2o.Add.159';
-const DETAIL_POOL_SIZE = { rows: 4, columns: 2 };
+const DETAIL_BAND_HEIGHT = 4;
 
 /** The channels of the backbone, of the encoder, and of the middle layer in three bands. */
 export const FEATURE_COUNT = 480 + 120 + 240 * 3;
@@ -73,18 +73,20 @@ async function loadPaddleRecogniser(): Promise<PaddleRecogniser> {
   return { session, classPairs };
 }
 
-/** Average-pools `detail` to one column for each frame. */
+/** Average-pools `detail`, which has two columns for each frame, over bands of rows and frames. */
 function poolDetail(detail: Tensor, frameCount: number): Float32Array {
   const values = detail.data as Float32Array;
   const width = detail.dims[3]!;
-  const rowCount = values.length / width;
-  const { rows, columns } = DETAIL_POOL_SIZE;
-  const means = new Float32Array((rowCount / rows) * frameCount);
-  for (let row = 0; row < rowCount; row++) {
-    const offset = Math.floor(row / rows) * frameCount;
-    for (let column = 0; column < frameCount * columns; column++) {
-      means[offset + Math.floor(column / columns)]! +=
-        values[row * width + column]! / (rows * columns);
+  const bandCount = values.length / (width * DETAIL_BAND_HEIGHT);
+  const means = new Float32Array(bandCount * frameCount);
+  for (let band = 0; band < bandCount; band++) {
+    for (let frame = 0; frame < frameCount; frame++) {
+      let sum = 0;
+      let index = band * DETAIL_BAND_HEIGHT * width + 2 * frame;
+      for (let row = 0; row < DETAIL_BAND_HEIGHT; row++, index += width) {
+        sum += values[index]! + values[index + 1]!;
+      }
+      means[band * frameCount + frame] = sum / (2 * DETAIL_BAND_HEIGHT);
     }
   }
   return means;
