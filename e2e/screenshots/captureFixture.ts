@@ -27,7 +27,7 @@ const selectedVariants = VARIANTS.filter(({ name }) => selectedNames?.includes(n
 const PHONE_STYLES = `
   video { transform: none !important; }
   [role='tablist'] { text-size-adjust: min(var(--text-size), 130%); }
-  [aria-hidden='true'], [aria-label^='Coin '] { text-size-adjust: 100%; }
+  [aria-hidden='true'], [aria-label^='Coin '], div:has(> div > a[aria-label$='back']) h1 { text-size-adjust: 100%; }
   #error-toast, .__expo_fast_refresh { display: none !important; }
 `;
 

@@ -7,6 +7,7 @@ test('history', async ({ app, page, capture, stubApi }) => {
   await page.clock.install({ time: Date.now() - DAY_MS });
   await app.openScanner();
   await app.getButton('History').click();
+  await expect(app.getText('Nothing scanned yet')).toBeVisible();
   await capture('history-empty');
   await app.goBack();
 

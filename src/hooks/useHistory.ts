@@ -15,12 +15,12 @@ interface HistoryView extends HistoryState {
 export function useHistory(filter: HistoryFilter, searchText: string): HistoryView {
   const { scanRepository } = useDependencies();
   const history = useSyncExternalStore(scanRepository.subscribe, scanRepository.getHistoryState);
-  const { summaries, status } = history;
+  const { summaries } = history;
   const searchTerm = searchText.trim();
 
   // The search yields ids, so that an edit or a deletion shows at once without another search.
   const { data: matchingIds } = useQuery({
-    queryKey: ['history-search', searchTerm, status],
+    queryKey: ['history-search', searchTerm, summaries.length],
     enabled: searchTerm !== '',
     placeholderData: keepPreviousData,
     async queryFn({ signal }) {

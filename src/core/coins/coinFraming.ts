@@ -15,7 +15,7 @@ export interface CoinFraming {
 
 /**
  * Crops a photo to the rows that have coins, so that they are as large as `bounds` allows. The
- * photo is narrower than the viewport only if the coins would not fit otherwise.
+ * viewport is narrower than `bounds` only if the coins would not fit otherwise.
  */
 export function frameCoins(
   coins: readonly DetectedCoin[],
@@ -37,9 +37,9 @@ export function frameCoins(
   const centredOffset = (viewportHeight - (top + bottom) * photoHeight) / 2;
 
   return {
-    viewport: { width: bounds.width, height: viewportHeight },
+    viewport: { width: photoWidth, height: viewportHeight },
     photo: {
-      x: (bounds.width - photoWidth) / 2,
+      x: 0,
       y: clamp(centredOffset, viewportHeight - photoHeight, 0),
       width: photoWidth,
       height: photoHeight,

@@ -1,16 +1,14 @@
-import { fitAspectRatio, type Rectangle, type Size } from '../geometry';
+import type { Rectangle, Size } from '../geometry';
 
 const FRAME_MARGIN = 40;
 const MAX_FRAME_WIDTH = 440;
 const CODE_PADDING = 14;
 const MIN_CODE_FRAME_SIZE = 72;
 
-/** Returns the aiming frame with `aspectRatio`, centred in the free `area` of the screen. */
+/** Returns the aiming frame, centred in the free `area`, with `aspectRatio` if its height fits. */
 export function getAimingFrame(area: Rectangle, aspectRatio: number): Rectangle {
-  const { width, height } = fitAspectRatio(aspectRatio, {
-    width: Math.min(area.width - 2 * FRAME_MARGIN, MAX_FRAME_WIDTH),
-    height: area.height - FRAME_MARGIN,
-  });
+  const width = Math.min(area.width - 2 * FRAME_MARGIN, MAX_FRAME_WIDTH);
+  const height = Math.min(width / aspectRatio, area.height - FRAME_MARGIN);
   return {
     x: area.x + (area.width - width) / 2,
     y: area.y + (area.height - height) / 2,

@@ -86,7 +86,6 @@ const translationSchema = z.object({
   isApproximate: z.boolean(),
   isEdited: z.boolean(),
 });
-export type Translation = z.infer<typeof translationSchema>;
 
 const textScanSchema = z.object({
   ...scanFields,
@@ -122,4 +121,3 @@ export const scanSchema = z.discriminatedUnion('kind', [
 ]);
 export type Scan = z.infer<typeof scanSchema>;
 export type ScanKind = Scan['kind'];
-export type ScanOfKind<Kind extends ScanKind> = Extract<Scan, { kind: Kind }>;

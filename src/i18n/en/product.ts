@@ -51,7 +51,7 @@ export const offers = {
   shareLine: 'Best price: {{price}} at {{retailer}}',
   nameSearch: {
     label: 'Search prices by name',
-    placeholder: 'Brand, item and size',
+    placeholder: 'Brand and item',
     submit: 'Search',
     empty: 'Type the name of the item first.',
   },

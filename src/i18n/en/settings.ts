@@ -47,8 +47,9 @@ export const licences = {
       terms: "Prices come from each shop's own feed. Check the final price at the shop.",
     },
     ocr: {
-      name: 'PaddleOCR and Tesseract',
-      terms: 'Text recognition, under the Apache License 2.0.',
+      name: 'PaddleOCR',
+      terms:
+        'Text recognition, under the Apache License 2.0. Word lists from OpenSubtitles (OPUS), under ODC-BY.',
     },
     bergamot: {
       name: 'Firefox Translations',

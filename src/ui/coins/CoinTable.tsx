@@ -46,9 +46,9 @@ function DenominationRow({ scan, entry }: { scan: CoinScan; entry: Denomination 
   );
 
   return (
-    <View style={[styles.row, isStacked && styles.wrappingRow]}>
+    <View style={styles.row}>
       <CoinFace denomination={entry} currency={scan.currency} />
-      <View style={isStacked ? styles.stackedName : styles.name}>
+      <View style={styles.name}>
         <Typography variant="rowTitle">{denomination}</Typography>
         {isStacked && subtotal}
       </View>
@@ -119,9 +119,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   name: { flex: 1 },
-  stackedName: { flexGrow: 1 },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { frameCoins } from '@/core/coins/coinFraming';
 import type { Size } from '@/core/geometry';
 import { LocalPhoto, TYPICAL_PHOTO_ASPECT_RATIO } from '@/ui/photo/LocalPhoto';
-import { overlayColors, radii } from '@/ui/theme';
+import { radii } from '@/ui/theme';
 
 interface CoinViewportProps {
   imagePath: string;
@@ -43,6 +43,6 @@ export function CoinViewport({
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden', borderRadius: radii.panel, backgroundColor: overlayColors.black },
+  viewport: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.panel },
   photo: { position: 'absolute' },
 });

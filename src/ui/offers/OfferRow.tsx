@@ -37,7 +37,7 @@ export function OfferRow({ offer, isBest, showsTitle, isDense }: OfferRowProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useSystemActions();
-  const isStacked = useIsStackedLayout();
+  const isStacked = useIsStackedLayout(isDense ? 380 : 300);
   const hasRoomForInitial = !useIsStackedLayout(360) && !isDense;
   const total = useFormatters().formatMoney(getOfferTotal(offer), offer.currency);
   const deliveryText = useDeliveryText(offer);

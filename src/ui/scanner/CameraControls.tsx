@@ -45,6 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
     minHeight: SHUTTER_SIZE,
-    paddingHorizontal: spacing.sm,
   },
 });

@@ -16,7 +16,7 @@ import { Thumbnail } from '@/ui/components/Thumbnail';
 import { Touchable } from '@/ui/components/Touchable';
 import { Typography } from '@/ui/components/Typography';
 import { openCapture, openScanTool } from '@/ui/navigation';
-import { sizes, spacing } from '@/ui/theme';
+import { sizes, spacing, useIsStackedLayout } from '@/ui/theme';
 
 import { SourceLanguageSheet } from './SourceLanguageSheet';
 
@@ -24,6 +24,7 @@ export function DocumentHeader({ scan }: { scan: TextScan }): ReactElement {
   const { t } = useTranslation();
   const { fileStore } = useDependencies();
   const updateScan = useScanUpdater(scan);
+  const isStacked = useIsStackedLayout();
   const [isPickingLanguage, setIsPickingLanguage] = useState(false);
   // Counting the words of a long text must not delay typing.
   const deferredText = useDeferredValue(scan.text);
@@ -48,7 +49,7 @@ export function DocumentHeader({ scan }: { scan: TextScan }): ReactElement {
       <Touchable
         accessibilityHint={t('text.changeLanguage')}
         onPress={() => setIsPickingLanguage(true)}
-        style={styles.language}
+        style={[styles.language, !isStacked && styles.fill]}
       >
         <View style={styles.languageName}>
           <Typography variant="rowTitle" style={styles.shrink}>
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,
   },
+  fill: { flex: 1 },
   languageName: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrink: { flexShrink: 1 },
 });
