@@ -47,7 +47,7 @@ export function createProcessPool({
     runtime: 'child_process',
     serialization: 'advanced',
     filename: WORKER_MODULE_URL.href,
-    execArgv: ['--import', TSX_LOADER_URL.href],
+    execArgv: ['--expose-gc', '--import', TSX_LOADER_URL.href],
     argv: [JSON.stringify(warmUpPlan)],
     env: process.env as Record<string, string>,
     minThreads: workerCount,

@@ -23,6 +23,7 @@ interface TaskModule {
 }
 
 const NICENESS_INCREMENT = 10;
+const GARBAGE_COLLECTION_INTERVAL_MS = 20_000;
 
 let isCancelled = false;
 
@@ -79,6 +80,8 @@ bindLifetimeToServer();
 lowerPriority();
 sharp.concurrency(1);
 sharp.cache(false);
+// V8 does not see the native memory that dead tensors hold, and so collects them too rarely.
+setInterval(() => globalThis.gc?.(), GARBAGE_COLLECTION_INTERVAL_MS).unref();
 process.on('message', (message) => {
   if (message === CANCEL_MESSAGE) isCancelled = true;
 });
