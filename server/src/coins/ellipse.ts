@@ -19,8 +19,8 @@ export function getMeanRadius({ xx, yy }: Ellipse): number {
   return (xx + yy) / 2;
 }
 
-/** Returns the semi-major axis, which the tilt of the camera does not foreshorten. */
-export function getMajorRadius(ellipse: Ellipse): number {
+/** Returns the semi-major axis. */
+function getMajorRadius(ellipse: Ellipse): number {
   return getMeanRadius(ellipse) + Math.hypot((ellipse.xx - ellipse.yy) / 2, ellipse.xy);
 }
 

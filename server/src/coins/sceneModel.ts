@@ -54,7 +54,7 @@ const WARMTH_SLOPE = 0.5;
 const UNDERSIZE_ERROR_SHARE = 0.4;
 
 const RARE_COIN_WEIGHT = 0.1;
-const FOREIGN_COIN_PRIOR = 0.01;
+const FOREIGN_COIN_PRIOR = 0.04;
 const NON_COIN_PRIOR = 0.01;
 
 export function createMeasurements(diameter: number, chroma: Chroma): Measurements {

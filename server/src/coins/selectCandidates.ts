@@ -1,6 +1,6 @@
 import type { Candidate } from './classifyRims';
 import { NOT_A_COIN_INDEX } from './coinClasses';
-import { getMeanRadius, getNormalisedDistance } from './ellipse';
+import { composeEllipses, createCircle, getMeanRadius, getNormalisedDistance } from './ellipse';
 import { SHARP_EDGE_SCORE } from './fitRim';
 
 const MIN_COIN_PROBABILITY = 0.1;
@@ -16,6 +16,13 @@ const MIN_SEPARATION = 0.8;
 
 /** An outline that is this many times larger than a coin may be the plate on which it lies. */
 const MIN_PLATE_RATIO = 2.5;
+
+/** Points on the circle that halves a unit disc's area, which estimate how much of it is covered. */
+const COVERAGE_PROBES = Array.from({ length: 24 }, (_, index) => {
+  const angle = (2 * Math.PI * index) / 24;
+  return createCircle(Math.SQRT1_2 * Math.cos(angle), Math.SQRT1_2 * Math.sin(angle), 1);
+});
+const MAX_COVERED_SHARE = 0.7;
 
 /** Of two outlines of one coin, the outer one is more often the rim. */
 const LOG_RADIUS_WEIGHT = 0.2;
@@ -39,12 +46,26 @@ function isCoreOf(inner: Candidate, outer: Candidate): boolean {
   );
 }
 
+function mayBePlateUnder(outer: Candidate, inner: Candidate): boolean {
+  return (
+    getRadius(outer) > MIN_PLATE_RATIO * getRadius(inner) &&
+    getCoinProbability(outer) < CONFIDENT_COIN_PROBABILITY
+  );
+}
+
 function isSameObject(left: Candidate, right: Candidate): boolean {
   const [inner, outer] = getRadius(left) < getRadius(right) ? [left, right] : [right, left];
-  const mayBePlate =
-    getRadius(outer) > MIN_PLATE_RATIO * getRadius(inner) &&
-    getCoinProbability(outer) < CONFIDENT_COIN_PROBABILITY;
-  return !mayBePlate && getNormalisedDistance(outer.ellipse, inner.ellipse) < MIN_SEPARATION;
+  const distance = getNormalisedDistance(outer.ellipse, inner.ellipse);
+  return distance < MIN_SEPARATION && !mayBePlateUnder(outer, inner);
+}
+
+/** True for an outline that is made of the edges of touching coins, and lies mostly within them. */
+function isMostlyCovered(candidate: Candidate, selected: Candidate[]): boolean {
+  const covers = selected.filter((other) => !mayBePlateUnder(other, candidate));
+  const coveredProbes = COVERAGE_PROBES.map((probe) =>
+    composeEllipses(candidate.ellipse, probe),
+  ).filter((point) => covers.some(({ ellipse }) => getNormalisedDistance(ellipse, point) < 1));
+  return coveredProbes.length > MAX_COVERED_SHARE * COVERAGE_PROBES.length;
 }
 
 function rankCandidate(candidate: Candidate): number {
@@ -60,7 +81,8 @@ export function selectCandidates(candidates: Candidate[]): Candidate[] {
     .sort((left, right) => rankCandidate(right) - rankCandidate(left));
   const selected: Candidate[] = [];
   for (const candidate of ranked) {
-    if (!selected.some((other) => isSameObject(candidate, other))) selected.push(candidate);
+    const isDuplicate = selected.some((other) => isSameObject(candidate, other));
+    if (!isDuplicate && !isMostlyCovered(candidate, selected)) selected.push(candidate);
   }
   return selected;
 }
