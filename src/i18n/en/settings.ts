@@ -47,9 +47,9 @@ export const licences = {
       terms: "Prices come from each shop's own feed. Check the final price at the shop.",
     },
     ocr: {
-      name: 'PaddleOCR',
+      name: 'PaddleOCR, eld and ONNX Runtime',
       terms:
-        'Text recognition, under the Apache License 2.0. Word lists from OpenSubtitles (OPUS), under ODC-BY.',
+        'Text recognition, under the Apache License 2.0 and the MIT License. Word lists from zxcvbn-ts and OpenSubtitles (OPUS), under ODC-BY.',
     },
     bergamot: {
       name: 'Firefox Translations',

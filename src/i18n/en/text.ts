@@ -19,7 +19,8 @@ export const text = {
   clipboardEmpty: 'There is no text to paste.',
   translate: 'Translate',
   savePdf: 'Save PDF',
-  truncated: 'The text was cut off at {{limit, number}} characters.',
+  truncated:
+    'The text was cut off. A scan holds up to {{limit, number}} characters, and a very dense page is best photographed in parts.',
   hideKeyboard: 'Done',
 } as const;
 

@@ -82,7 +82,7 @@ describe('editing', () => {
   it('says when the text was cut off', async () => {
     await showText({ truncated: true });
 
-    expect(screen.getByText('The text was cut off at 50,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByText(/^The text was cut off.*50,000 characters/)).toBeOnTheScreen();
   });
 
   it('stays open with the edit when Save meets a full disk', async () => {

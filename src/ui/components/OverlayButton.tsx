@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderColor: overlayColors.outline,
     backgroundColor: overlayColors.control,
   },
-  wide: { flexShrink: 1, paddingHorizontal: spacing.lg },
+  wide: { flexShrink: 1, paddingHorizontal: spacing.md },
   active: { backgroundColor: cameraPalette.accent },
   text: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'none' },
   corner: { position: 'absolute', width: 40, height: 40, maxWidth: '40%', maxHeight: '40%' },
   // A dark edge keeps the corners visible on white paper.
-  outline: { margin: -1.5, borderColor: overlayColors.scrim },
+  outline: { margin: -1, borderColor: overlayColors.scrim },
   topLeft: {
     top: 0,
     left: 0,
