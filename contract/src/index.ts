@@ -6,4 +6,5 @@ export * from './errors';
 export * from './gtin';
 export * from './limits';
 export * from './text';
+export * from './truncateText';
 export * from './visual';

@@ -1,4 +1,4 @@
-import { SERVER_DEADLINE_MS } from '@siskin/contract';
+import { MAX_TEXT_LENGTH, SERVER_DEADLINE_MS, truncateText } from '@siskin/contract';
 
 import type { TextRecogniser } from '../http/backendServices';
 import { detectLanguage } from '../language/detectLanguage';
@@ -6,7 +6,6 @@ import type { WorkerPool } from '../workers/workerPool';
 import { composeText } from './layout/composeText';
 import type { RecognisedLine } from './layout/lineBox';
 import type { OcrTaskInput, OcrTaskOutput } from './ocrProtocol';
-import { truncateText } from './truncateText';
 
 const OCR_TASK_URL = new URL('./ocrTask.ts', import.meta.url);
 
@@ -56,7 +55,7 @@ export function createTextRecogniser({
       ).finally(() => controller.abort());
 
       const fullText = composeText(lines);
-      const text = truncateText(fullText);
+      const text = truncateText(fullText, MAX_TEXT_LENGTH);
       return { text, lang: detectLanguage(text), truncated: !isComplete || text !== fullText };
     },
   };

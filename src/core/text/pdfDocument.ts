@@ -1,5 +1,6 @@
+import { truncateText } from '@siskin/contract';
+
 import type { Size } from '../geometry';
-import { cutText } from './textDocument';
 
 /** Sizes and the margin are in points (1/72 inch). */
 const A4_SIZE: Size = { width: 595, height: 842 };
@@ -18,7 +19,7 @@ export function getPaperSize(regionCode: string | null): Size {
 /** Derives a file name that is valid on every platform. */
 export function createPdfFileName(title: string, fallbackName: string): string {
   const safeTitle = title.replace(/[\\/:*?"<>|#%[\]{}^`.\s\u0000-\u001f]+/g, ' ').trim();
-  return `${cutText(safeTitle, MAX_FILE_NAME_LENGTH).trim() || fallbackName}.pdf`;
+  return `${truncateText(safeTitle, MAX_FILE_NAME_LENGTH).trim() || fallbackName}.pdf`;
 }
 
 export interface PdfSection {

@@ -1,4 +1,4 @@
-import { cutText } from './textDocument';
+import { truncateText } from '@siskin/contract';
 
 /** Where a chunk may end, the most preferable first: paragraph, sentence, line and word. */
 const BOUNDARY_PATTERNS = [/\n\s*\n/g, /[.!?…]\s/g, /\n/g, /\s/g];
@@ -17,7 +17,7 @@ export function splitIntoChunks(text: string, maxLength: number): string[] {
   const chunks: string[] = [];
   let remainingText = text;
   while (remainingText.length > maxLength) {
-    const chunkEnd = findChunkEnd(cutText(remainingText, maxLength));
+    const chunkEnd = findChunkEnd(truncateText(remainingText, maxLength));
     chunks.push(remainingText.slice(0, chunkEnd));
     remainingText = remainingText.slice(chunkEnd);
   }

@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH, type OcrResult } from '@siskin/contract';
+import { MAX_TEXT_LENGTH, truncateText, type OcrResult } from '@siskin/contract';
 
 import type { TextScan } from '../scans/scanSchema';
 import { createScanTitle } from '../scans/scanTitle';
@@ -6,12 +6,6 @@ import { createScanTitle } from '../scans/scanTitle';
 export interface TextSelection {
   start: number;
   end: number;
-}
-
-/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export function cutText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
 export function countWords(text: string): number {
@@ -28,7 +22,7 @@ export function setText(scan: TextScan, text: string): TextScan {
 export function insertText(scan: TextScan, selection: TextSelection, insertion: string): TextScan {
   const prefix = scan.text.slice(0, selection.start);
   const suffix = scan.text.slice(selection.end);
-  const fittingText = cutText(insertion, MAX_TEXT_LENGTH - prefix.length - suffix.length);
+  const fittingText = truncateText(insertion, MAX_TEXT_LENGTH - prefix.length - suffix.length);
   const truncated = scan.truncated || fittingText.length < insertion.length;
   return { ...setText(scan, prefix + fittingText + suffix), truncated };
 }
