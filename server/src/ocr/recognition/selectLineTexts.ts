@@ -19,6 +19,9 @@ const MAX_LANGUAGE_SWITCH_COST = 3;
 /** Removing a word lowers the cost, so this much of it is refunded to keep short words. */
 const WORD_REFUND = 2;
 
+/** The recogniser underrates a narrow space, so each space between two words refunds this much. */
+const SPACE_REFUND = 2;
+
 /** A token includes the apostrophe of `l'eau`, and the ending of `baby's` and `don't`. */
 const TOKEN_PATTERN = /[\p{L}\d]+(?:'(?:[st]\b)?)?/gu;
 const NUMBER_PATTERN = /^(?:\d+|[IVX]+)$/;
@@ -63,6 +66,7 @@ function selectCandidate(candidates: readonly WordCandidate[], lexicon: Lexicon)
       const tokens = text.match(TOKEN_PATTERN) ?? [];
       const costs = tokens.map((token) => computeTokenCost(token, lexicon) - WORD_REFUND);
       if (MISSING_SPACE_PATTERN.test(text)) costs.push(MISSING_SPACE_COST);
+      costs.push(-SPACE_REFUND * (text.match(/\p{L} \p{L}/gu)?.length ?? 0));
       return { text, cost: LEXICON_WEIGHT * computeSum(costs) - Math.log(probability) };
     }),
   );
