@@ -7,13 +7,26 @@ const VIEW_SIZE = 320;
 const CLUTTER_COLUMN_COUNT = 10;
 const CLUTTER_TINT = 0.25;
 
-/** `scale` applies to the pack's x and y axes, and `lighting` to red, green and blue. */
-const POSES = [
+interface ViewPose {
+  angle: number;
+  /** For the pack's x and y axes. */
+  scale: [number, number];
+  /** For red, green and blue. */
+  lighting: [number, number, number];
+  /** Repeats the pack sideways, as on a shelf. */
+  isRow?: boolean;
+}
+
+const POSES: ViewPose[] = [
   { angle: 0.35, scale: [0.9, 0.75], lighting: [0.8, 0.72, 0.6] },
   { angle: -0.4, scale: [1.1, 0.9], lighting: [0.68, 0.62, 0.52] },
   { angle: 0, scale: [1.15, 1.05], lighting: [0.95, 0.92, 0.88] },
   { angle: -0.12, scale: [0.8, 0.8], lighting: [0.82, 0.78, 0.72] },
-] as const;
+  { angle: 0.05, scale: [0.55, 0.55], lighting: [0.72, 0.68, 0.6], isRow: true },
+  { angle: -0.15, scale: [0.85, 0.8], lighting: [0.85, 0.8, 0.68], isRow: true },
+  { angle: 0.2, scale: [0.6, 0.7], lighting: [0.6, 0.56, 0.5], isRow: true },
+  { angle: 0.1, scale: [1.5, 1.3], lighting: [0.75, 0.7, 0.62] },
+];
 
 /** Returns tiles of muted pseudo-random colours. They depend only on `seed`. */
 function renderClutter(seed: number): Uint8Array {
@@ -36,13 +49,14 @@ const backgrounds: Uint8Array[] = [];
 
 /** Renders `pack` as a shopper might photograph it: tilted, in shop light, against clutter. */
 export function renderViews(pack: Pack): RgbImage[] {
-  return POSES.map(({ angle, scale, lighting }, poseIndex) => {
+  return POSES.map(({ angle, scale, lighting, isRow }, poseIndex) => {
     const pixels = (backgrounds[poseIndex] ??= renderClutter(poseIndex)).slice();
     const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
     for (let pixel = 0; pixel < VIEW_SIZE * VIEW_SIZE; pixel += 1) {
       const x = (pixel % VIEW_SIZE) - VIEW_SIZE / 2;
       const y = Math.floor(pixel / VIEW_SIZE) - VIEW_SIZE / 2;
-      const packX = Math.floor((cosine * x + sine * y) / scale[0] + pack.width / 2);
+      const rowX = Math.floor((cosine * x + sine * y) / scale[0] + pack.width / 2);
+      const packX = isRow ? rowX - Math.floor(rowX / pack.width) * pack.width : rowX;
       const packY = Math.floor((cosine * y - sine * x) / scale[1] + pack.height / 2);
       const packPixel = packY * pack.width + packX;
       const isPack = packX >= 0 && packX < pack.width && pack.mask[packPixel] === 1;
