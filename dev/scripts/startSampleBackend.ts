@@ -1,6 +1,6 @@
 import { importCatalogue, type ImportOptions } from '../../server/src/catalogue/importCatalogue';
 import type { ServerConfig } from '../../server/src/config';
-import { withDatabase } from '../../server/src/database/createDatabase';
+import { withDatabase } from '../../server/src/database/connectDatabase';
 import { migrateDatabase } from '../../server/src/database/migrateDatabase';
 import type { RunningServer } from '../../server/src/http/listen';
 import { startServer } from '../../server/src/startServer';

@@ -7,7 +7,8 @@ import { formatProblem, type ImportSummary } from '../catalogue/import/importRep
 import { IMPORT_FORMATS, importCatalogue, type ImportOptions } from '../catalogue/importCatalogue';
 import { isCurrencyCode } from '../catalogue/values/price';
 import { readDatabaseUrl, readModelDirectory } from '../config';
-import { createDatabaseIfMissing, withDatabase } from '../database/createDatabase';
+import { withDatabase } from '../database/connectDatabase';
+import { createDatabaseIfMissing } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { runCommand } from './runCommand';
 

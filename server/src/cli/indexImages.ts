@@ -1,5 +1,5 @@
 import { readDatabaseUrl, readModelDirectory } from '../config';
-import { withDatabase } from '../database/createDatabase';
+import { withDatabase } from '../database/connectDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { updateVisualIndex } from '../visual/updateVisualIndex';
 import { runCommand } from './runCommand';

@@ -1,5 +1,6 @@
 import { readDatabaseUrl } from '../config';
-import { createDatabaseIfMissing, withDatabase } from '../database/createDatabase';
+import { withDatabase } from '../database/connectDatabase';
+import { createDatabaseIfMissing } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { runCommand } from './runCommand';
 

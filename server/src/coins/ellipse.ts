@@ -1,7 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../math/geometry';
 
 /** The unit circle under the symmetric matrix [[xx, xy], [xy, yy]], centred on (x, y), in pixels. */
 export interface Ellipse extends Point {

@@ -1,5 +1,6 @@
 import { type CoinCurrency, DENOMINATIONS } from '@siskin/contract';
 
+import { computeSum, findMaxIndex } from '../math/statistics';
 import {
   CLASS_MODELS,
   computeClassPriors,
@@ -47,14 +48,6 @@ function listParameters(tiltSlope: number): SceneParameter[] {
   ];
 }
 
-function findMaxIndex(values: number[]): number {
-  return values.indexOf(Math.max(...values));
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Moves each parameter in turn to its robust least-squares estimate, given the classes. */
 function updateScene(
   start: Scene,
@@ -97,10 +90,10 @@ function refineScene(
     const changes = parameters.map(({ name }) => Math.abs(scene[name] - previous[name]));
     if (Math.max(...changes) < CONVERGENCE_TOLERANCE) break;
   }
-  const logLikelihoods = scores.map((classScores) => Math.log(sumValues(classScores)));
+  const logLikelihoods = scores.map((classScores) => Math.log(computeSum(classScores)));
   const logPriors = parameters.map(({ name, deviation }) => -((scene[name] / deviation) ** 2) / 2);
   return {
-    logProbability: sumValues(logLikelihoods) + sumValues(logPriors),
+    logProbability: computeSum(logLikelihoods) + computeSum(logPriors),
     classIndexes: scores.map(findMaxIndex),
   };
 }

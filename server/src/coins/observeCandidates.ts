@@ -1,3 +1,4 @@
+import { computeMean, computeMedian, computeSum } from '../math/statistics';
 import type { Candidate } from './classifyRims';
 import { NOT_A_COIN_INDEX } from './coinClasses';
 import { type Ellipse, getAxisRatio, getMeanRadius } from './ellipse';
@@ -30,11 +31,9 @@ const FOCAL_LENGTH = 0.8;
 /** Returns an ellipse of mean radius 1, with the median shape of `ellipses`, at their centroid. */
 function computeTypicalEllipse(ellipses: Ellipse[]): Ellipse {
   const computeCentre = (key: 'x' | 'y'): number =>
-    ellipses.reduce((sum, ellipse) => sum + ellipse[key], 0) / ellipses.length;
-  const computeShape = (key: 'xx' | 'xy'): number => {
-    const values = ellipses.map((ellipse) => ellipse[key] / getMeanRadius(ellipse));
-    return values.sort((left, right) => left - right)[values.length >> 1]!;
-  };
+    computeMean(ellipses.map((ellipse) => ellipse[key]));
+  const computeShape = (key: 'xx' | 'xy'): number =>
+    computeMedian(ellipses.map((ellipse) => ellipse[key] / getMeanRadius(ellipse)));
   const xx = computeShape('xx');
   return { x: computeCentre('x'), y: computeCentre('y'), xx, xy: computeShape('xy'), yy: 2 - xx };
 }
@@ -46,7 +45,7 @@ function computeAppearance(candidate: Candidate): number[] {
   const weights = Array.from(candidate.logProbabilities.slice(0, NOT_A_COIN_INDEX), (value) =>
     Math.exp(APPEARANCE_WEIGHT * value),
   );
-  const weightSum = weights.reduce((sum, weight) => sum + weight);
+  const weightSum = computeSum(weights);
   return [...weights.map((weight) => (coinProbability * weight) / weightSum), 1 - coinProbability];
 }
 

@@ -1,5 +1,6 @@
 import type { CoinCurrency } from '@siskin/contract';
 
+import { computeSum } from '../math/statistics';
 import { CLASS_COUNT, COIN_CLASSES, NOT_A_COIN_INDEX, OTHER_COIN_INDEX } from './coinClasses';
 import { type Chroma, METAL_CHROMA } from './coinColour';
 
@@ -108,9 +109,8 @@ export function computePrecision(residual: number, deviation: number): number {
 /** Returns the probability of each class among change that is mostly of `currency`. */
 export function computeClassPriors(currency: CoinCurrency): number[] {
   const getWeight = ({ isRare }: { isRare?: boolean }): number => (isRare ? RARE_COIN_WEIGHT : 1);
-  const domesticWeight = COIN_CLASSES.filter((coinClass) => coinClass.currency === currency)
-    .map(getWeight)
-    .reduce((sum, weight) => sum + weight);
+  const domesticClasses = COIN_CLASSES.filter((coinClass) => coinClass.currency === currency);
+  const domesticWeight = computeSum(domesticClasses.map(getWeight));
   const priors = COIN_CLASSES.map((coinClass) =>
     coinClass.currency === currency
       ? getWeight(coinClass) / domesticWeight

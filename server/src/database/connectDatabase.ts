@@ -36,3 +36,16 @@ export function connectDatabase(databaseUrl: string): Database {
   // Kysely ends the pool only if it has run a query itself.
   return Object.assign(kysely, { pool, destroy: () => pool.end() });
 }
+
+/** Runs `operation` on a connection pool that is closed afterwards. */
+export async function withDatabase<Result>(
+  databaseUrl: string,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = connectDatabase(databaseUrl);
+  try {
+    return await operation(database);
+  } finally {
+    await database.destroy();
+  }
+}

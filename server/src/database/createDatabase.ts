@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 
-import { connectDatabase, type Database } from './connectDatabase';
+import { withDatabase } from './connectDatabase';
+import { pingDatabase } from './pingDatabase';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const UNDEFINED_DATABASE_CODE = '3D000';
@@ -17,22 +18,9 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-/** Runs `operation` on a connection pool that is closed afterwards. */
-export async function withDatabase<Result>(
-  databaseUrl: string,
-  operation: (database: Database) => Promise<Result>,
-): Promise<Result> {
-  const database = connectDatabase(databaseUrl);
-  try {
-    return await operation(database);
-  } finally {
-    await database.destroy();
-  }
-}
-
 async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
   try {
-    await withDatabase(databaseUrl, (database) => sql`SELECT 1`.execute(database));
+    await withDatabase(databaseUrl, pingDatabase);
     return true;
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE_CODE) return false;

@@ -1,4 +1,5 @@
 import type { RgbImage } from '../images/decodeImage';
+import type { Point } from '../math/geometry';
 import { detectTextRegions } from './detection/detectTextRegions';
 import {
   findRegionCentre,
@@ -6,7 +7,6 @@ import {
   measureRegionLength,
   reverseRegion,
 } from './detection/textRegion';
-import type { Point } from './geometry';
 import { isLegible, recogniseLine } from './recognition/recogniseLine';
 import { sampleLineImage } from './recognition/sampleLineImage';
 import { selectLineTexts } from './recognition/selectLineTexts';

@@ -5,11 +5,11 @@ import { after, describe, it } from 'node:test';
 
 import { sql } from 'kysely';
 
+import { withDatabase } from '../../src/database/connectDatabase';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   replaceDatabaseName,
-  withDatabase,
 } from '../../src/database/createDatabase';
 import { describeConnectionError } from '../../src/database/describeConnectionError';
 import { listPendingMigrations, migrateDatabase } from '../../src/database/migrateDatabase';

@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../../math/geometry';
 
 export interface ProbabilityMap {
   probabilities: Float32Array;

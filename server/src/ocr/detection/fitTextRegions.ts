@@ -1,5 +1,5 @@
-import { type Point, rotatePoint } from '../geometry';
-import { clamp, computeMedian, computeSum, computeWeightedMedian } from '../statistics';
+import { type Point, rotatePoint } from '../../math/geometry';
+import { clamp, computeMedian, computeSum, computeWeightedMedian } from '../../math/statistics';
 import type { TextRegion } from './textRegion';
 
 /** A less elongated component, such as one digit, has no direction of its own. */

@@ -1,12 +1,12 @@
 import { UPLOAD_LONG_EDGE_PIXELS } from '@siskin/contract';
 
 import type { RgbImage } from '../../images/decodeImage';
-import { rotatePoint } from '../geometry';
+import { transformImage } from '../../images/transformImage';
+import { rotatePoint } from '../../math/geometry';
+import { clamp, computeWeightedMedian } from '../../math/statistics';
 import type { DecodedLine } from '../recognition/decodeFrames';
 import { countCharacters, isLegible, recogniseLine } from '../recognition/recogniseLine';
 import { sampleLineImage } from '../recognition/sampleLineImage';
-import { clamp, computeWeightedMedian } from '../statistics';
-import { transformImage } from '../transformImage';
 import { type Detection, detectTextRegions } from './detectTextRegions';
 import { probeLines } from './probeLines';
 import {

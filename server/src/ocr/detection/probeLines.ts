@@ -1,7 +1,7 @@
 import type { RgbImage } from '../../images/decodeImage';
+import { computeMedian } from '../../math/statistics';
 import { countCharacters, isLegible, recogniseLine } from '../recognition/recogniseLine';
 import { sampleLineImage } from '../recognition/sampleLineImage';
-import { computeMedian } from '../statistics';
 import { measureRegionAspectRatio, reverseRegion, type TextRegion } from './textRegion';
 
 const MAX_SAMPLE_COUNT = 5;

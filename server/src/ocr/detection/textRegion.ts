@@ -1,4 +1,4 @@
-import { interpolatePoint, measureAngle, measureDistance, type Point } from '../geometry';
+import { interpolatePoint, measureAngle, measureDistance, type Point } from '../../math/geometry';
 
 /** One line of text in an image, in pixels. It may be slanted or curved. */
 export interface TextRegion {

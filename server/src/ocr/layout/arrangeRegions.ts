@@ -1,5 +1,5 @@
+import { interpolatePoint, measureDistance, type Point } from '../../math/geometry';
 import type { TextRegion } from '../detection/textRegion';
-import { interpolatePoint, measureDistance, type Point } from '../geometry';
 import { createLineBox, type LineBox, measureWidth } from './lineBox';
 import { splitBlocks } from './splitBlocks';
 

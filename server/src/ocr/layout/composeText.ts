@@ -1,4 +1,4 @@
-import { computeMedian } from '../statistics';
+import { computeMedian } from '../../math/statistics';
 import { measureWidth, type RecognisedLine } from './lineBox';
 import { splitBlocks } from './splitBlocks';
 

@@ -1,5 +1,5 @@
+import { rotatePoint } from '../../math/geometry';
 import { findRegionCentre, type TextRegion } from '../detection/textRegion';
-import { rotatePoint } from '../geometry';
 
 /** A line's position on the upright page. `leftY` and `rightY` are the ends of its centre line. */
 export interface LineBox {

@@ -1,4 +1,4 @@
-import { computeMedian } from '../statistics';
+import { computeMedian } from '../../math/statistics';
 import { groupRows, measureRowOffset } from './groupRows';
 import { type LineBox, measureWidth, sortByCentreY } from './lineBox';
 

@@ -1,4 +1,4 @@
-import { computeSum } from '../statistics';
+import { computeSum, findMaxIndex } from '../../math/statistics';
 import { ALPHABET, BLANK_INDEX } from './alphabet';
 
 const SPACE_INDEX = ALPHABET.indexOf(' ');
@@ -62,7 +62,7 @@ export function decodeFrames(probabilities: Float32Array): DecodedLine {
   let previousIndex = BLANK_INDEX;
   for (let offset = 0; offset < probabilities.length; offset += ALPHABET.length) {
     const row = probabilities.subarray(offset, offset + ALPHABET.length);
-    const bestIndex = row.reduce((best, value, index) => (value > row[best]! ? index : best), 0);
+    const bestIndex = findMaxIndex(row);
     if (bestIndex === SPACE_INDEX) {
       rowsByWord.push([]);
     } else {

@@ -1,12 +1,12 @@
 import { fileURLToPath } from 'node:url';
 
 import type { RgbImage } from '../../images/decodeImage';
+import { computeSum } from '../../math/statistics';
 import {
   createOnnxSession,
   type InferenceSession,
   loadOnnxRuntime,
 } from '../../onnx/loadOnnxRuntime';
-import { computeSum } from '../statistics';
 import { computeProbabilities } from './computeProbabilities';
 import { type DecodedLine, decodeFrames } from './decodeFrames';
 import { FEATURE_COUNT, runPaddleRecogniser } from './runPaddleRecogniser';

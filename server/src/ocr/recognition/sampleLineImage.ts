@@ -1,7 +1,7 @@
 import type { RgbImage } from '../../images/decodeImage';
+import { interpolatePoint, measureAngle } from '../../math/geometry';
+import { clamp } from '../../math/statistics';
 import { measureRegionAspectRatio, type TextRegion } from '../detection/textRegion';
-import { interpolatePoint, measureAngle } from '../geometry';
-import { clamp } from '../statistics';
 
 /** The input height of the recognition model. */
 export const LINE_IMAGE_HEIGHT = 48;

@@ -1,4 +1,4 @@
-import { computeSum } from '../statistics';
+import { computeSum } from '../../math/statistics';
 import type { DecodedLine, WordCandidate } from './decodeFrames';
 import { type Lexicon, LEXICONS } from './lexicons';
 

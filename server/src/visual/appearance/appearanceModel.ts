@@ -1,3 +1,5 @@
+import { selectEvenly } from '../../math/selectEvenly';
+import { computeMean, computeMedian } from '../../math/statistics';
 import {
   addScaledVector,
   computeDotProduct,
@@ -8,7 +10,6 @@ import {
   stackRows,
   type Matrix,
 } from '../matrix';
-import { selectEvenly } from '../selectEvenly';
 import type { Descriptor } from './describeImage';
 import { findPrincipalAxes } from './principalAxes';
 
@@ -97,8 +98,7 @@ async function fitWhitening(
   if (residuals.length === 0) return null;
 
   const { axes, eigenvalues } = await findPrincipalAxes(stackRows(residuals), MAX_AXIS_COUNT);
-  const meanEigenvalue = eigenvalues.reduce((sum, value) => sum + value, 0) / eigenvalues.length;
-  const target = TARGET_VARIANCE_RATIO * meanEigenvalue;
+  const target = TARGET_VARIANCE_RATIO * computeMean(eigenvalues);
   return { axes, reductions: eigenvalues.map((value) => 1 - Math.sqrt(target / (target + value))) };
 }
 
@@ -128,6 +128,6 @@ export async function fitAppearanceModel(productViews: Descriptor[][]): Promise<
     ]);
     similarities.push(computeDotProduct(prototype!, heldOut!));
   }
-  const median = similarities.toSorted((left, right) => left - right)[similarities.length >> 1]!;
+  const median = computeMedian(similarities);
   return { ...model, similarityScale: 1 / Math.max(median, MIN_TYPICAL_SIMILARITY) };
 }

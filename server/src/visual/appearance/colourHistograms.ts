@@ -1,5 +1,5 @@
 import type { RgbImage } from '../../images/decodeImage';
-import { resizeImage } from '../resizeImage';
+import { resizeImage } from '../../images/transformImage';
 import { computeCentreWeights } from './centreWeights';
 
 const SAMPLE_SIZE = 64;

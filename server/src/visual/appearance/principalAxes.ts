@@ -1,7 +1,7 @@
 import { EigenvalueDecomposition, Matrix as DenseMatrix } from 'ml-matrix';
 
+import { selectEvenly } from '../../math/selectEvenly';
 import { listRows, multiplyMatrices, stackRows, type Matrix } from '../matrix';
-import { selectEvenly } from '../selectEvenly';
 
 /** Below this fraction of the largest eigenvalue, an axis is single-precision rounding error. */
 const MIN_RELATIVE_EIGENVALUE = 1e-6;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { RgbImage } from '../../images/decodeImage';
-import type { Pack } from '../keypoints/cutOutPack';
+import type { Pack } from '../keypoints/segmentPack';
 
 const VIEW_SIZE = 320;
 const CLUTTER_COLUMN_COUNT = 10;

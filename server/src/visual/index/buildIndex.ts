@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import type { QueryExecutor } from '../../database/connectDatabase';
+import { selectEvenly } from '../../math/selectEvenly';
 import { embedViewGroups, fitAppearanceModel } from '../appearance/appearanceModel';
 import { getDescriptorVersion } from '../appearance/describeImage';
 import { computeSignature } from '../appearance/signature';
-import { selectEvenly } from '../selectEvenly';
 import { splitWords } from '../text/packageWords';
 import type { IndexingJob } from './extractFeatures';
 import { selectPackWords, selectViewGroups, type IndexableProduct } from './featureRepository';

@@ -4,7 +4,7 @@ import { decodeImage, type RgbImage } from '../../images/decodeImage';
 import { describeImage, getDescriptorVersion, type Descriptor } from '../appearance/describeImage';
 import { renderViews } from '../appearance/renderViews';
 import { createPackTemplate } from '../keypoints/alignPacks';
-import { cutOutPack } from '../keypoints/cutOutPack';
+import { segmentPack } from '../keypoints/segmentPack';
 import type { ImageNetworks } from '../networks/imageNetworks';
 import { readPackageWords } from '../text/readPackageWords';
 import {
@@ -47,7 +47,7 @@ export async function extractPackTemplates(job: IndexingJob): Promise<void> {
   const imageIds = products.flatMap(({ catalogueImageId }) => catalogueImageId ?? []);
   const processedIds = await selectPackWords(database);
   await processNewImages(job, 'Reading pack', imageIds, processedIds, async (imageId, image) => {
-    const template = await createPackTemplate(await cutOutPack(image));
+    const template = await createPackTemplate(await segmentPack(image));
     const words = await readPackageWords(image, PACK_DETECTION_LONG_EDGE);
     await upsertPackTemplate(
       database,
@@ -69,7 +69,7 @@ export async function extractDescriptors(job: IndexingJob, viewKind: ViewKind): 
   const activity = viewKind === 'photos' ? 'Describing photo' : 'Describing image';
   await processNewImages(job, activity, imageIds, processedIds, async (imageId, image) => {
     const views: Descriptor[] = [];
-    for (const view of viewKind === 'photos' ? [image] : renderViews(await cutOutPack(image))) {
+    for (const view of viewKind === 'photos' ? [image] : renderViews(await segmentPack(image))) {
       views.push((await describeImage(view, networks)).descriptor);
     }
     await insertViews(database, key, imageId, views);

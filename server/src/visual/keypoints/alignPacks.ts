@@ -1,10 +1,10 @@
 import type { RgbImage } from '../../images/decodeImage';
-import { resizeImage } from '../resizeImage';
+import { resizeImage } from '../../images/transformImage';
 import { compareColours, type Colour, type ColourAgreement } from './compareColours';
-import type { Pack } from './cutOutPack';
 import { detectKeypoints, type Keypoints } from './detectKeypoints';
 import { estimatePose, projectPoint, type Pose } from './estimatePose';
 import { expandKeypoints, findConsistentMatches } from './matchKeypoints';
+import type { Pack } from './segmentPack';
 
 const PACK_KEYPOINT_COUNT = 500;
 const PACK_THUMBNAIL_REDUCTION = 8;

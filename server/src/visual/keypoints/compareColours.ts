@@ -1,3 +1,5 @@
+import { computeMean } from '../../math/statistics';
+
 export type Colour = [red: number, green: number, blue: number];
 
 /** Keeps the chromaticity of dark pixels, which is mostly noise, near zero. */
@@ -23,7 +25,7 @@ function computeYellowness(colour: Colour): number {
 }
 
 function subtractMean(values: number[]): number[] {
-  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const mean = computeMean(values);
   return values.map((value) => value - mean);
 }
 
@@ -50,6 +52,6 @@ export function compareColours(left: Colour[], right: Colour[]): ColourAgreement
   );
   return {
     chromaCorrelation: correlateChroma(left, right),
-    chromaError: errors.reduce((sum, error) => sum + error, 0) / errors.length,
+    chromaError: computeMean(errors),
   };
 }

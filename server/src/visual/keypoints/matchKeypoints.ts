@@ -1,3 +1,4 @@
+import { findMaxIndex } from '../../math/statistics';
 import { listRows, multiplyMatrices, type Matrix } from '../matrix';
 import type { Keypoints } from './detectKeypoints';
 
@@ -37,25 +38,13 @@ export function expandKeypoints({ geometry, descriptors }: Keypoints): ExpandedK
   return { geometry, bits: { values, rowCount, columnCount: DESCRIPTOR_BIT_COUNT } };
 }
 
-function findMaximumIndex(values: Float32Array): number {
-  let maximumIndex = 0;
-  let maximum = -Infinity;
-  for (let index = 0; index < values.length; index += 1) {
-    if (values[index]! > maximum) {
-      maximum = values[index]!;
-      maximumIndex = index;
-    }
-  }
-  return maximumIndex;
-}
-
 /** Pairs each keypoint of the photo with the nearest of the pack, the closest pairs first. */
 async function pairKeypoints(photo: ExpandedKeypoints, pack: ExpandedKeypoints): Promise<Match[]> {
   if (photo.bits.rowCount === 0 || pack.bits.rowCount === 0) return [];
   const products = await multiplyMatrices(photo.bits, pack.bits, { transposeRight: true });
   return listRows(products)
     .map((row, photoIndex) => {
-      const packIndex = findMaximumIndex(row);
+      const packIndex = findMaxIndex(row);
       return { photoIndex, packIndex, distance: (DESCRIPTOR_BIT_COUNT - row[packIndex]!) / 2 };
     })
     .filter(({ distance }) => distance <= MAX_HAMMING_DISTANCE)

@@ -3,15 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { RgbImage } from '../../images/decodeImage';
-import {
-  createOnnxSession,
-  loadOnnxRuntime,
-  type InferenceSession,
-  type Tensor,
-} from '../../onnx/loadOnnxRuntime';
+import { resizeImage } from '../../images/transformImage';
+import { createImageTensor } from '../../onnx/createImageTensor';
+import { createOnnxSession, type InferenceSession, type Tensor } from '../../onnx/loadOnnxRuntime';
 import { computeCentreWeights } from '../appearance/centreWeights';
 import { computeDotProduct } from '../matrix';
-import { resizeImage } from '../resizeImage';
 import {
   getNetworkDirectory,
   hasImageNetworks,
@@ -45,20 +41,13 @@ function poolFeatureMap({ data, dims }: Tensor): Float32Array {
 
 async function runNetwork(
   session: InferenceSession,
-  { inputSize, channelMeans, channelDeviations }: NetworkDefinition,
+  { inputSize, normalisation }: NetworkDefinition,
   image: RgbImage,
 ): Promise<NetworkOutput> {
-  const { pixels } = await resizeImage(image, inputSize, 'cover');
-  const pixelCount = inputSize * inputSize;
-  const planes = new Float32Array(pixels.length);
-  for (let channel = 0; channel < 3; channel += 1) {
-    for (let pixel = 0; pixel < pixelCount; pixel += 1) {
-      planes[channel * pixelCount + pixel] =
-        (pixels[pixel * 3 + channel]! - channelMeans[channel]!) / channelDeviations[channel]!;
-    }
-  }
-  const runtime = await loadOnnxRuntime();
-  const input = new runtime.Tensor(planes, [1, 3, inputSize, inputSize]);
+  const input = await createImageTensor(
+    await resizeImage(image, inputSize, 'cover'),
+    normalisation,
+  );
   const outputs = await session.run({ image: input });
   const [logits, ...featureMaps] = session.outputNames.map((name) => outputs[name]!);
   return {

@@ -1,4 +1,4 @@
-import { computeSoftmax } from '../ranking/softmax';
+import { computeSoftmax } from '../../math/statistics';
 import { GENERIC_NAMES } from './genericNames';
 
 const MAX_NAME_COUNT = 4;

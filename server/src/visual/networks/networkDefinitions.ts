@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Normalisation } from '../../onnx/createImageTensor';
+
 /** The names of a layer's `.npy` files, without the extension. */
 export interface LayerFiles {
   weights: string;
@@ -25,8 +27,7 @@ export interface NetworkDefinition {
   /** The blocks whose depthwise output is a graph output, in addition to the head's. */
   featureBlocks: number[];
   inputSize: number;
-  channelMeans: [number, number, number];
-  channelDeviations: [number, number, number];
+  normalisation: Normalisation;
 }
 
 const EFFICIENTNET_BLOCK_COUNT = 30;
@@ -56,8 +57,7 @@ export const NETWORK_DEFINITIONS: NetworkDefinition[] = [
     hasTensorFlowPadding: true,
     featureBlocks: [5, 9, 12, 15, 18, 21, 25, 29],
     inputSize: 256,
-    channelMeans: [127.5, 127.5, 127.5],
-    channelDeviations: [127.5, 127.5, 127.5],
+    normalisation: { channelOrder: 'rgb', mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] },
   },
   {
     name: 'mobilenet-v2',
@@ -74,8 +74,11 @@ export const NETWORK_DEFINITIONS: NetworkDefinition[] = [
     hasTensorFlowPadding: false,
     featureBlocks: [3, 6, 8, 10, 13, 15, 16],
     inputSize: 224,
-    channelMeans: [123.675, 116.28, 103.53],
-    channelDeviations: [58.395, 57.12, 57.375],
+    normalisation: {
+      channelOrder: 'rgb',
+      mean: [0.485, 0.456, 0.406],
+      deviation: [0.229, 0.224, 0.225],
+    },
   },
 ];
 

@@ -2,11 +2,11 @@ import { MAX_VISUAL_ALTERNATIVES, type VisualResult } from '@siskin/contract';
 
 import { buildImageUrl } from '../../catalogue/images/imageRepository';
 import { foldText } from '../../catalogue/search/foldText';
+import { computeSoftmax } from '../../math/statistics';
 import type { ProductIdentity } from '../index/candidateRepository';
 import { scoreEvidence, type Evidence } from './evidence';
 import fittedWeights from './evidenceWeights.json';
 import type { Candidate } from './gatherCandidates';
-import { computeSoftmax } from './softmax';
 
 /** The score of "none of the candidates", to which all other scores are relative. */
 const NO_MATCH_SCORE = 0;

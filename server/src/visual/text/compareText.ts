@@ -1,5 +1,6 @@
 import { distance as computeEditDistance } from 'fastest-levenshtein';
 
+import { computeSum } from '../../math/statistics';
 import { splitWords, type PackageWord } from './packageWords';
 
 /** Words with a larger share of edits are unrelated. */
@@ -44,14 +45,10 @@ function weighWord(word: string): number {
   return Math.min(1, word.length / FULL_WEIGHT_LENGTH);
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function measureCoverage(productWords: string[], photoWords: string[]): number {
   if (productWords.length === 0) return 0;
   const found = productWords.map((word) => weighWord(word) * findBestSimilarity(word, photoWords));
-  return sumValues(found) / sumValues(productWords.map(weighWord));
+  return computeSum(found) / computeSum(productWords.map(weighWord));
 }
 
 /** Compares the words read in a photo with the text of each of the candidate `products`. */
@@ -67,7 +64,7 @@ export function compareText(photoWords: PackageWord[], products: ProductText[]):
     const brandWords = splitWords(brand ?? '');
     const nameWords = splitWords(name).filter((word) => !brandWords.includes(word));
     const sumOverWords = (getShare: (similarity: number, column: number[]) => number): number =>
-      sumValues(
+      computeSum(
         photoWords.map(({ text, prominence }, index) => {
           const column = columns[index]!;
           return prominence * weighWord(text) * getShare(column[productIndex]!, column);

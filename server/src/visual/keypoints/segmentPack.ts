@@ -1,6 +1,7 @@
-import sharp, { type Region } from 'sharp';
+import type { Region } from 'sharp';
 
 import type { RgbImage } from '../../images/decodeImage';
+import { transformImage } from '../../images/transformImage';
 
 const PACK_LONG_EDGE = 320;
 const MIN_BACKGROUND_LEVEL = 236;
@@ -39,14 +40,12 @@ function findItemRegion(image: RgbImage): Region {
   return { left, top, width: right - left, height: spans.at(-1)!.y + 1 - top };
 }
 
-export async function cutOutPack(catalogueImage: RgbImage): Promise<Pack> {
-  const { pixels, width, height } = catalogueImage;
-  const { data, info } = await sharp(pixels, { raw: { width, height, channels: 3 } })
-    .extract(findItemRegion(catalogueImage))
-    .resize(PACK_LONG_EDGE, PACK_LONG_EDGE, { fit: 'inside' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const image = { pixels: data, width: info.width, height: info.height };
+export async function segmentPack(catalogueImage: RgbImage): Promise<Pack> {
+  const image = await transformImage(catalogueImage, (pipeline) =>
+    pipeline
+      .extract(findItemRegion(catalogueImage))
+      .resize(PACK_LONG_EDGE, PACK_LONG_EDGE, { fit: 'inside' }),
+  );
   const mask = new Uint8Array(image.width * image.height);
   for (const { y, startX, endX } of findItemSpans(image)) {
     mask.fill(1, y * image.width + startX, y * image.width + endX);

@@ -1,24 +1,26 @@
 import type { RgbImage } from '../images/decodeImage';
-import { loadOnnxRuntime, type Tensor } from '../onnx/loadOnnxRuntime';
+import { loadOnnxRuntime, type Tensor } from './loadOnnxRuntime';
 
-/** Per-channel statistics on a scale of 0 to 1, in blue, green, red order. */
+/** The input format of a model. The statistics are on a scale of 0 to 1, in `channelOrder`. */
 export interface Normalisation {
+  channelOrder: 'rgb' | 'bgr';
   mean: readonly number[];
   deviation: readonly number[];
 }
 
-/** Converts `image` to the planar BGR tensor that the PaddleOCR models take. */
+/** Converts `image` to a tensor of the dimensions [1, 3, height, width]. */
 export async function createImageTensor(
   { pixels, width, height }: RgbImage,
-  { mean, deviation }: Normalisation,
+  { channelOrder, mean, deviation }: Normalisation,
 ): Promise<Tensor> {
   const pixelCount = width * height;
   const values = new Float32Array(3 * pixelCount);
   for (let plane = 0; plane < 3; plane++) {
+    const channel = channelOrder === 'rgb' ? plane : 2 - plane;
     const scale = 1 / (255 * deviation[plane]!);
     const offset = mean[plane]! / deviation[plane]!;
     for (let index = 0; index < pixelCount; index++) {
-      values[plane * pixelCount + index] = pixels[3 * index + 2 - plane]! * scale - offset;
+      values[plane * pixelCount + index] = pixels[3 * index + channel]! * scale - offset;
     }
   }
   const onnxRuntime = await loadOnnxRuntime();

@@ -1,6 +1,6 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 
-import type { RgbImage } from '../images/decodeImage';
+import type { RgbImage } from './decodeImage';
 
 /** Applies the sharp operations of `transform` to `image`. */
 export async function transformImage(
@@ -11,4 +11,13 @@ export async function transformImage(
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
+}
+
+/** Reduces or enlarges `image` to a square of `size` pixels, in the way that `fit` names. */
+export function resizeImage(
+  image: RgbImage,
+  size: number,
+  fit: ResizeOptions['fit'] = 'inside',
+): Promise<RgbImage> {
+  return transformImage(image, (pipeline) => pipeline.resize(size, size, { fit }));
 }
