@@ -38,4 +38,8 @@ export const offerSchema = z
   .meta({ id: 'Offer' });
 export type Offer = z.infer<typeof offerSchema>;
 
+export function getOfferTotal(offer: Offer): number {
+  return offer.priceMinor + (offer.shippingMinor ?? 0);
+}
+
 export type OfferQuery = { barcode: string } | { label: string };

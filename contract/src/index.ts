@@ -3,6 +3,7 @@ export * from './coins';
 export * from './currency';
 export * from './denominations';
 export * from './errors';
+export * from './foldLetters';
 export * from './gtin';
 export * from './limits';
 export * from './text';

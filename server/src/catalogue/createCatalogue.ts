@@ -1,4 +1,4 @@
-import type { Offer, Product } from '@siskin/contract';
+import { getOfferTotal, type Offer, type Product } from '@siskin/contract';
 
 import type { Database } from '../database/connectDatabase';
 import type { Catalogue } from '../http/backendServices';
@@ -39,17 +39,13 @@ function convertToProduct(row: ProductRow): Product {
   };
 }
 
-function computeTotalMinor(offer: Offer): number {
-  return offer.priceMinor + (offer.shippingMinor ?? 0);
-}
-
 /** Sorts by currency and total, and keeps the cheapest `MAX_OFFER_COUNT` of each currency. */
 function selectCheapestOffers(offers: Offer[]): Offer[] {
   const currencies = [...new Set(offers.map((offer) => offer.currency))].sort();
   return currencies.flatMap((currency) =>
     offers
       .filter((offer) => offer.currency === currency)
-      .sort((left, right) => computeTotalMinor(left) - computeTotalMinor(right))
+      .sort((left, right) => getOfferTotal(left) - getOfferTotal(right))
       .slice(0, MAX_OFFER_COUNT),
   );
 }

@@ -1,3 +1,4 @@
+import { foldLetters } from '@siskin/contract';
 import Fuse from 'fuse.js';
 
 import type { ScanSummary } from '../scans/scanSummary';
@@ -10,32 +11,13 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 /** Fuse splits a longer pattern and accepts a match of any part. */
 const MAX_FUZZY_TERM_LENGTH = 32;
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
+const foldedTitles = new WeakMap<ScanSummary, string>();
 
-function normaliseText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036fßæœøłđıς]/g, (character) => LETTER_REPLACEMENTS[character] ?? '');
-}
-
-const normalisedTitles = new WeakMap<ScanSummary, string>();
-
-function getNormalisedTitle(summary: ScanSummary): string {
-  let title = normalisedTitles.get(summary);
+function getFoldedTitle(summary: ScanSummary): string {
+  let title = foldedTitles.get(summary);
   if (title === undefined) {
-    title = normaliseText(summary.title);
-    normalisedTitles.set(summary, title);
+    title = foldLetters(summary.title);
+    foldedTitles.set(summary, title);
   }
   return title;
 }
@@ -99,7 +81,7 @@ export async function searchSummaries(
   query: string,
   signal: AbortSignal,
 ): Promise<ScanSummary[]> {
-  const termMatchers = (normaliseText(query).match(/\S+/g) ?? []).map(createTermMatcher);
+  const termMatchers = (foldLetters(query).match(/\S+/g) ?? []).map(createTermMatcher);
   const matches: ScanSummary[] = [];
   let sliceStartTime = Date.now();
   for (let start = 0; start < summaries.length; start += BATCH_SIZE) {
@@ -109,7 +91,7 @@ export async function searchSummaries(
     }
     if (signal.aborted) throw new Error('The search was aborted.');
     for (const summary of summaries.slice(start, start + BATCH_SIZE)) {
-      const title = getNormalisedTitle(summary);
+      const title = getFoldedTitle(summary);
       if (termMatchers.every((matchTerm) => matchTerm(title))) matches.push(summary);
     }
   }

@@ -1,6 +1,4 @@
-import type { Offer } from '@siskin/contract';
-
-import { getOfferTotal } from './offerTotal';
+import { getOfferTotal, type Offer } from '@siskin/contract';
 
 export interface LowestTotal {
   currency: string;

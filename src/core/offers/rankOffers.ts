@@ -1,7 +1,6 @@
-import type { Offer } from '@siskin/contract';
+import { getOfferTotal, type Offer } from '@siskin/contract';
 
 import { selectRankedCurrency } from './lowestTotals';
-import { getOfferTotal } from './offerTotal';
 
 export interface OfferRanking {
   /** The offers in the ranked currency, by ascending total. The first is "Best". */

@@ -1,10 +1,9 @@
-import type { Offer } from '@siskin/contract';
+import { getOfferTotal, type Offer } from '@siskin/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getOfferTotal } from '@/core/offers/offerTotal';
 import { useFormatters } from '@/i18n/useFormatters';
 import { Badge } from '@/ui/components/Badge';
 import { Icon } from '@/ui/components/Icon';

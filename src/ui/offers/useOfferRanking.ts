@@ -1,6 +1,6 @@
+import { getOfferTotal } from '@siskin/contract';
 import { useTranslation } from 'react-i18next';
 
-import { getOfferTotal } from '@/core/offers/offerTotal';
 import { rankOffers, type OfferRanking } from '@/core/offers/rankOffers';
 import { getShownOffers, type ScanWithOffers } from '@/core/offers/scanOffers';
 import { useFormatters } from '@/i18n/useFormatters';

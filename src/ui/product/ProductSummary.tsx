@@ -1,9 +1,9 @@
+import { getOfferTotal } from '@siskin/contract';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getOfferTotal } from '@/core/offers/offerTotal';
 import { formatGtin } from '@/core/scanner/barcodeDigits';
 import type { ProductScan } from '@/core/scans/scanSchema';
 import { useFormatters } from '@/i18n/useFormatters';

@@ -1,4 +1,6 @@
-import { foldLetters, MAX_FOLDED_LENGTH } from './foldText';
+import { foldLetters } from '@siskin/contract';
+
+import { MAX_FOLDED_LENGTH } from './foldText';
 import { extractQuantities, type Quantity } from './quantities';
 
 /** Function words of the languages that the app reads. */

@@ -1,7 +1,6 @@
-import type { Offer } from '@siskin/contract';
+import { getOfferTotal, type Offer } from '@siskin/contract';
 import fc from 'fast-check';
 
-import { getOfferTotal } from '../offerTotal';
 import { rankOffers } from '../rankOffers';
 
 function buildOffer(id: string, fields: Partial<Offer> = {}): Offer {
