@@ -1,5 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
+import { json } from 'node:stream/consumers';
 
 import pg from 'pg';
 import { z } from 'zod';
@@ -33,7 +34,7 @@ type Entry = z.infer<typeof entrySchema> & { gtin: string | null };
 async function readManifest(directory: string): Promise<unknown[]> {
   const path = join(directory, MANIFEST_FILE_NAME);
   try {
-    return z.array(z.unknown()).parse(JSON.parse(await readFile(path, 'utf8')));
+    return z.array(z.unknown()).parse(await json(createReadStream(path)));
   } catch {
     throw new ImportError(`${path} must be a readable file that holds a JSON array of products.`);
   }

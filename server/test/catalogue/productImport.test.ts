@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { MAX_LABEL_LENGTH } from '@siskin/contract';
+
 import {
   BARCODE,
   formatDump,
@@ -69,6 +71,12 @@ describe('off-jsonl', () => {
   it('stores backslashes and replaces control characters in a name', async () => {
     await importDump([{ product_name: 'Oat\u0000bar\t\\N' }]);
     assert.equal((await findProduct())?.name, 'Oat bar \\N');
+  });
+
+  it('cuts a long name before a character that does not fit whole', async () => {
+    const prefix = 'a'.repeat(MAX_LABEL_LENGTH - 1);
+    await importDump([{ product_name: `${prefix}🥣` }]);
+    assert.equal((await findProduct())?.name, prefix);
   });
 
   it('credits the source that the operator names', async () => {

@@ -81,6 +81,11 @@ it('keeps the earlier photos if none of the new ones is readable', async () => {
   assert.equal(await countRows('reference_photos'), 1);
 });
 
+it('reads a manifest that starts with a byte order mark', async () => {
+  const files = { ...FILES, 'catalogue.json': Buffer.from(`\ufeff${JSON.stringify([LIME])}`) };
+  assert.equal((await importManifest(target, [], files)).addedCount, 1);
+});
+
 it('refuses a manifest that is not an array', async () => {
   await assert.rejects(importManifest(target, LIME), /JSON array of products/);
 });

@@ -3,6 +3,7 @@ import {
   MIN_VISUAL_CONFIDENCE,
   type Offer,
   type OfferQuery,
+  truncateText,
   type VisualCandidate,
 } from '@siskin/contract';
 
@@ -23,7 +24,7 @@ export function getOfferQuery(scan: ScanWithOffers): OfferQuery | null {
   const candidate = getSelectedCandidate(scan);
   if (candidate === null) return null;
   return candidate.barcode === null
-    ? { label: candidate.label.slice(0, MAX_LABEL_LENGTH) }
+    ? { label: truncateText(candidate.label, MAX_LABEL_LENGTH) }
     : { barcode: candidate.barcode };
 }
 

@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from '@siskin/contract';
+import { MAX_LABEL_LENGTH, truncateText } from '@siskin/contract';
 
 const MAX_URL_LENGTH = 2_000;
 
@@ -9,7 +9,7 @@ const MAX_URL_LENGTH = 2_000;
 export function parseText(value: unknown): string | null {
   if (typeof value !== 'string') return null;
   const line = value.replace(/\p{Cc}+/gu, ' ').trim();
-  return line.slice(0, MAX_LABEL_LENGTH).trimEnd() || null;
+  return truncateText(line, MAX_LABEL_LENGTH).trimEnd() || null;
 }
 
 /** Returns the normalised URL, or null unless `value` is an http(s) URL without credentials. */
