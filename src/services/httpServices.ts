@@ -43,7 +43,10 @@ export function createHttpServices(apiUrl: string): Services {
   // Only React Native's XMLHttpRequest accepts file parts in a FormData; its `fetch` does not.
   const client = axios.create({ baseURL, timeout: CLIENT_TIMEOUT_MS, adapter: 'xhr' });
 
-  async function request<Body>(schema: z.ZodType<Body>, config: AxiosRequestConfig): Promise<Body> {
+  async function sendRequest<Body>(
+    schema: z.ZodType<Body>,
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
     try {
       return schema.parse((await client.request(config)).data);
     } catch (error) {
@@ -59,21 +62,26 @@ export function createHttpServices(apiUrl: string): Services {
   return {
     async getProduct(barcode, signal) {
       const url = `/product/${encodeURIComponent(barcode)}`;
-      const product = await request(productResponseSchema, { url, signal });
+      const product = await sendRequest(productResponseSchema, { url, signal });
       return product && resolveImage(product);
     },
-    getOffers: (params, signal) => request(offerListSchema, { url: '/offers', params, signal }),
+    getOffers: (params, signal) => sendRequest(offerListSchema, { url: '/offers', params, signal }),
     async identifyItem(image, signal) {
       const config = { ...createUpload({ image }), url: '/visual', signal };
-      const result = await request(visualResultSchema, config);
+      const result = await sendRequest(visualResultSchema, config);
       return { ...result, candidates: result.candidates.map(resolveImage) };
     },
     recogniseText: (image, signal) =>
-      request(ocrResultSchema, { ...createUpload({ image }), url: '/ocr', signal }),
-    getLanguagePairs: (signal) => request(languagePairListSchema, { url: '/languages', signal }),
+      sendRequest(ocrResultSchema, { ...createUpload({ image }), url: '/ocr', signal }),
+    getLanguagePairs: (signal) =>
+      sendRequest(languagePairListSchema, { url: '/languages', signal }),
     translateText: (data, signal) =>
-      request(translationResultSchema, { method: 'post', url: '/translate', data, signal }),
+      sendRequest(translationResultSchema, { method: 'post', url: '/translate', data, signal }),
     countCoins: (image, currency, signal) =>
-      request(coinResultSchema, { ...createUpload({ image, currency }), url: '/coins', signal }),
+      sendRequest(coinResultSchema, {
+        ...createUpload({ image, currency }),
+        url: '/coins',
+        signal,
+      }),
   };
 }

@@ -60,14 +60,14 @@ function fitProposal(pyramid: ImagePyramid, proposal: Proposal, foundRims: Rim[]
 
 /** Finds the outlines of round objects. Some are not coins, and some lie inside others. */
 export function findRims(pyramid: ImagePyramid): Rim[] {
-  const triedEllipses: Ellipse[] = [];
+  const testedEllipses: Ellipse[] = [];
   const rims: Rim[] = [];
   let missCount = 0;
   for (const proposal of proposeEllipses(pyramid)) {
-    if (triedEllipses.length >= MAX_PROPOSAL_COUNT || missCount >= MAX_CONSECUTIVE_MISSES) break;
-    if (triedEllipses.some((tried) => isSimilar(tried, proposal.ellipse, PROPOSAL_TOLERANCE)))
+    if (testedEllipses.length >= MAX_PROPOSAL_COUNT || missCount >= MAX_CONSECUTIVE_MISSES) break;
+    if (testedEllipses.some((tested) => isSimilar(tested, proposal.ellipse, PROPOSAL_TOLERANCE)))
       continue;
-    triedEllipses.push(proposal.ellipse);
+    testedEllipses.push(proposal.ellipse);
     const rim = fitProposal(pyramid, proposal, rims);
     const isNew = !rims.some(({ ellipse }) => isSimilar(ellipse, rim.ellipse, RIM_TOLERANCE));
     if (isNew && rim.edgeScore >= MIN_EDGE_SCORE) rims.push(rim);

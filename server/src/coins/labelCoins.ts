@@ -18,7 +18,7 @@ const CHOSEN_CURRENCY_BONUS = 4;
 const CHOSEN_CURRENCY_BONUS_PER_COIN = 0.7;
 
 /** Sizes confirm a doubtful coin only if some object with this probability sets the scale. */
-const CONVINCING_COIN_PROBABILITY = 0.75;
+const MIN_ANCHOR_COIN_PROBABILITY = 0.75;
 
 /**
  * Names all `candidates` together, since they share one scale and one light, and drops those that
@@ -31,10 +31,10 @@ export function labelCoins(
 ): LabelledCoin[] {
   if (candidates.length === 0) return [];
   const { observations, tiltSlope } = observeCandidates(candidates, imageSize);
-  const hasConvincingCoin = observations.some(
-    ({ appearance }) => 1 - appearance[NOT_A_COIN_INDEX]! >= CONVINCING_COIN_PROBABILITY,
+  const hasConfidentCoin = observations.some(
+    ({ appearance }) => 1 - appearance[NOT_A_COIN_INDEX]! >= MIN_ANCHOR_COIN_PROBABILITY,
   );
-  if (!hasConvincingCoin) return [];
+  if (!hasConfidentCoin) return [];
   const bonus = CHOSEN_CURRENCY_BONUS + CHOSEN_CURRENCY_BONUS_PER_COIN * candidates.length;
 
   const { classIndexes } = coinCurrencySchema.options

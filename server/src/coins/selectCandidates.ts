@@ -14,8 +14,8 @@ const MAX_CORE_OFFSET = 0.12;
 /** Two outlines whose centres are closer than this share of the larger radius are one object. */
 const MIN_SEPARATION = 0.8;
 
-/** An outline that is this many times larger than a coin may be the plate on which it lies. */
-const MIN_PLATE_RATIO = 2.5;
+/** An outline that is this many times larger than a coin may be its background, such as a plate. */
+const MIN_BACKGROUND_RATIO = 2.5;
 
 /** Points on the circle that halves a unit disc's area, which estimate how much of it is covered. */
 const COVERAGE_PROBES = Array.from({ length: 24 }, (_, index) => {
@@ -46,9 +46,9 @@ function isCoreOf(inner: Candidate, outer: Candidate): boolean {
   );
 }
 
-function mayBePlateUnder(outer: Candidate, inner: Candidate): boolean {
+function mayBeBackgroundOf(outer: Candidate, inner: Candidate): boolean {
   return (
-    getRadius(outer) > MIN_PLATE_RATIO * getRadius(inner) &&
+    getRadius(outer) > MIN_BACKGROUND_RATIO * getRadius(inner) &&
     getCoinProbability(outer) < CONFIDENT_COIN_PROBABILITY
   );
 }
@@ -56,12 +56,12 @@ function mayBePlateUnder(outer: Candidate, inner: Candidate): boolean {
 function isSameObject(left: Candidate, right: Candidate): boolean {
   const [inner, outer] = getRadius(left) < getRadius(right) ? [left, right] : [right, left];
   const distance = getNormalisedDistance(outer.ellipse, inner.ellipse);
-  return distance < MIN_SEPARATION && !mayBePlateUnder(outer, inner);
+  return distance < MIN_SEPARATION && !mayBeBackgroundOf(outer, inner);
 }
 
 /** True for an outline that is made of the edges of touching coins, and lies mostly within them. */
 function isMostlyCovered(candidate: Candidate, selected: Candidate[]): boolean {
-  const covers = selected.filter((other) => !mayBePlateUnder(other, candidate));
+  const covers = selected.filter((other) => !mayBeBackgroundOf(other, candidate));
   const coveredProbes = COVERAGE_PROBES.map((probe) =>
     composeEllipses(candidate.ellipse, probe),
   ).filter((point) => covers.some(({ ellipse }) => getNormalisedDistance(ellipse, point) < 1));

@@ -36,8 +36,8 @@ export function limitRate(requestsPerMinute: number, trustedProxies: string[]): 
     const key = incoming ? getClientKey(proxyAddr(incoming, isTrustedProxy)) : UNKNOWN_CLIENT_KEY;
     try {
       await limiter.consume(key);
-    } catch (refusal) {
-      const { msBeforeNext } = refusal as RateLimiterRes;
+    } catch (rejection) {
+      const { msBeforeNext } = rejection as RateLimiterRes;
       context.header('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
       return sendError(
         context,

@@ -23,7 +23,7 @@ function removeAddressesAndNumbers(text: string): string {
   return text.replace(PROTECTED_TOKENS, (token) => (/[\d@./]/.test(token) ? ' ' : token));
 }
 
-function guessLanguage(words: string, candidates: string[]): Language | undefined {
+function estimateLanguage(words: string, candidates: string[]): Language | undefined {
   const scores = eld.detect(words).getScores();
   return SUPPORTED_LANGUAGES.map((language) => {
     const routeWeight = candidates.includes(language) ? 1 : UNROUTABLE_LANGUAGE_WEIGHT;
@@ -46,7 +46,9 @@ const detectSourceLanguage: WorkerTask<DetectionInput, string | null> = async ({
   const words = removeAddressesAndNumbers(text);
   // The detector has no n-gram for some short words, such as "exit" and "push".
   const canBeEnglish = to !== 'en' && /[a-z]{2}/i.test(words);
-  return detectLanguage(words) ?? guessLanguage(words, candidates) ?? (canBeEnglish ? 'en' : null);
+  return (
+    detectLanguage(words) ?? estimateLanguage(words, candidates) ?? (canBeEnglish ? 'en' : null)
+  );
 };
 
 export default detectSourceLanguage;

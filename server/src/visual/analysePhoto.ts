@@ -2,7 +2,7 @@ import { decodeImage } from '../images/decodeImage';
 import { describeImage, getDescriptorVersion, type Descriptor } from './appearance/describeImage';
 import { createPhotoTemplate, type Template } from './keypoints/alignPacks';
 import { loadImageNetworks } from './networks/imageNetworks';
-import { nameGenericItem, type GenericName } from './networks/nameGenericItem';
+import { rankGenericNames, type GenericName } from './networks/rankGenericNames';
 import { readBarcode } from './readBarcode';
 import type { PackageWord } from './text/packageWords';
 import { readPackageWords } from './text/readPackageWords';
@@ -39,7 +39,7 @@ export async function analysePhoto(
     words,
     descriptor,
     descriptorVersion: getDescriptorVersion(networks),
-    genericNames: nameGenericItem(networkOutputs.map(({ classLogits }) => classLogits)),
+    genericNames: rankGenericNames(networkOutputs.map(({ classLogits }) => classLogits)),
     template: await createPhotoTemplate(image),
   };
 }

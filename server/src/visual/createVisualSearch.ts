@@ -9,7 +9,7 @@ import { COLOUR_DESCRIPTOR_VERSION } from './appearance/describeImage';
 import { selectProductByGtin } from './index/candidateRepository';
 import { createIndexCache, type LoadedIndex } from './index/indexCache';
 import { hasImageNetworks } from './networks/networkDefinitions';
-import { gatherCandidates } from './ranking/gatherCandidates';
+import { collectCandidates } from './ranking/collectCandidates';
 import { createVisualResult, rankCandidates } from './ranking/rankCandidates';
 import type { VisualTaskInput } from './visualTask';
 
@@ -75,7 +75,7 @@ export async function createVisualSearch({
 
     const index = await indexCache.getIndex();
     checkVersion(index, photo);
-    const candidates = await gatherCandidates(
+    const candidates = await collectCandidates(
       {
         database,
         index,

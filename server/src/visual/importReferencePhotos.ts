@@ -114,8 +114,10 @@ export async function importReferencePhotos(
       };
       const change = await upsertReferenceProduct(transaction, product, dataSource);
       if (change.isNewProduct) addedCount += 1;
-      const keptImageIds = [images.imageId, ...images.photoIds];
-      replacedImageIds.push(...change.previousImageIds.filter((id) => !keptImageIds.includes(id)));
+      const retainedImageIds = [images.imageId, ...images.photoIds];
+      replacedImageIds.push(
+        ...change.previousImageIds.filter((id) => !retainedImageIds.includes(id)),
+      );
     }
     if (importedKeys.size === 0) throw report.createNoValidRowsError();
   });

@@ -22,20 +22,22 @@ export function renderTransparentText(text: string): Promise<Buffer> {
     .toBuffer();
 }
 
-function flatten(png: Buffer): Sharp {
+function flattenOntoWhite(png: Buffer): Sharp {
   return sharp(png).flatten({ background: 'white' });
 }
 
 export function encodeJpeg(png: Buffer): Promise<Buffer> {
-  return flatten(png).jpeg({ quality: 95 }).toBuffer();
+  return flattenOntoWhite(png).jpeg({ quality: 95 }).toBuffer();
 }
 
 /** Valid encodings that the app does not produce. Each shows the same picture as `encodeJpeg`. */
 export const UNUSUAL_ENCODERS: Record<string, (png: Buffer) => Promise<Buffer>> = {
-  'a CMYK JPEG': (png) => flatten(png).toColourspace('cmyk').jpeg({ quality: 95 }).toBuffer(),
-  'a greyscale JPEG': (png) => flatten(png).toColourspace('b-w').jpeg({ quality: 95 }).toBuffer(),
+  'a CMYK JPEG': (png) =>
+    flattenOntoWhite(png).toColourspace('cmyk').jpeg({ quality: 95 }).toBuffer(),
+  'a greyscale JPEG': (png) =>
+    flattenOntoWhite(png).toColourspace('b-w').jpeg({ quality: 95 }).toBuffer(),
   'a JPEG rotated by EXIF': (png) =>
-    flatten(png)
+    flattenOntoWhite(png)
       .rotate(-90)
       .withMetadata({ orientation: EXIF_ROTATE_90_CLOCKWISE })
       .jpeg({ quality: 95 })

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { collectGenericEvidence } from '../../src/visual/ranking/evidence';
-import type { Candidate } from '../../src/visual/ranking/gatherCandidates';
+import type { Candidate } from '../../src/visual/ranking/collectCandidates';
 import { rankCandidates } from '../../src/visual/ranking/rankCandidates';
 
 function createCandidate(name: string, probability: number): Candidate {

@@ -36,7 +36,7 @@ export function blendAcrossCircle(
   }
 }
 
-export function pickCircleAtDistance(random: Random, distance: number, radius: number): Ellipse {
+export function sampleCircleAtDistance(random: Random, distance: number, radius: number): Ellipse {
   const angle = random.uniform(0, 2 * Math.PI);
   return createCircle(distance * Math.cos(angle), distance * Math.sin(angle), radius);
 }
@@ -51,7 +51,7 @@ function scaleChannels(samples: Float32Array, { redGreen, greenBlue }: Chroma): 
 }
 
 /** Removes the colour cast of the source, by moving the mean chroma of `samples` to `chroma`. */
-export function recolour(samples: Float32Array, chroma: Chroma): void {
+export function applyChroma(samples: Float32Array, chroma: Chroma): void {
   const { redGreen, greenBlue } = measureChroma(samples);
   scaleChannels(samples, {
     redGreen: chroma.redGreen - redGreen,
@@ -79,7 +79,7 @@ export function scaleContrast(samples: Float32Array, factor: number): void {
  * Imitates another direction of light on the relief, by adding the slope between `samples` and the
  * same picture `shifted` slightly. On polished metal, a slope of either sign glints or darkens.
  */
-export function emboss(samples: Float32Array, shifted: Float32Array, random: Random): void {
+export function applyEmbossing(samples: Float32Array, shifted: Float32Array, random: Random): void {
   const slopeGain = random.uniform(0, 1.5);
   const glintGain = random.normal(0.7);
   for (let offset = 0; offset < samples.length; offset += 3) {
@@ -90,7 +90,7 @@ export function emboss(samples: Float32Array, shifted: Float32Array, random: Ran
 }
 
 /** Multiplies `samples` by the pattern of `texture`, which imitates tarnish and reflections. */
-export function tarnish(samples: Float32Array, texture: Float32Array, strength: number): void {
+export function applyTarnish(samples: Float32Array, texture: Float32Array, strength: number): void {
   const brightness = measureBrightness(texture);
   for (let offset = 0; offset < samples.length; offset += 3) {
     const gain = 1 + (strength * (texture[offset + 1]! - brightness)) / (brightness + 30);
@@ -99,7 +99,7 @@ export function tarnish(samples: Float32Array, texture: Float32Array, strength: 
 }
 
 /** Applies a random illuminant, exposure, shading, glare, saturation and sensor noise. */
-export function relight(samples: Float32Array, random: Random): void {
+export function applyLighting(samples: Float32Array, random: Random): void {
   const warmth = random.normal(random.chance(0.8) ? 0.11 : 0.25);
   scaleChannels(samples, {
     redGreen: 0.8 * warmth + random.normal(0.04),
@@ -109,7 +109,7 @@ export function relight(samples: Float32Array, random: Random): void {
   const saturation = Math.exp(random.normal(0.25));
   const slopeX = random.normal(0.18);
   const slopeY = random.normal(0.18);
-  const glare = pickCircleAtDistance(random, random.uniform(0, 1), random.uniform(0.2, 0.7));
+  const glare = sampleCircleAtDistance(random, random.uniform(0, 1), random.uniform(0.2, 0.7));
   const glareGain = random.chance(0.4) ? random.uniform(-0.6, 1.2) : 0;
   const noise = random.uniform(0, 3) ** 2;
 

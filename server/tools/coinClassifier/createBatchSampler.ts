@@ -10,12 +10,12 @@ import { composeEllipses, createCircle, type Ellipse } from '../../src/coins/ell
 import { samplePolar } from '../../src/coins/samplePolar';
 import {
   blendAcrossCircle,
-  emboss,
-  pickCircleAtDistance,
-  recolour,
-  relight,
+  applyEmbossing,
+  sampleCircleAtDistance,
+  applyChroma,
+  applyLighting,
   scaleContrast,
-  tarnish,
+  applyTarnish,
 } from './augmentSamples';
 import type { Batch } from './createTrainer';
 import type { Crop, TrainingData } from './loadTrainingData';
@@ -34,15 +34,15 @@ function sampleCrop(crop: Crop, view: Ellipse, random: Random, angle: number): F
   const ellipse = composeEllipses(composeEllipses(scale, crop.outline), { ...view, ...centre });
   const samples = samplePolar([image], ellipse, FEATURE_GRID, angle);
   if (random.chance(0.3)) {
-    const shift = pickCircleAtDistance(random, random.uniform(0.015, 0.04), 1);
+    const shift = sampleCircleAtDistance(random, random.uniform(0.015, 0.04), 1);
     const shifted = samplePolar([image], composeEllipses(ellipse, shift), FEATURE_GRID, angle);
-    emboss(samples, shifted, random);
+    applyEmbossing(samples, shifted, random);
   }
   return samples;
 }
 
 /** Imitates the error of the rim fit. */
-function pickView(random: Random): Ellipse {
+function sampleView(random: Random): Ellipse {
   const error = random.chance(0.8) ? 0.015 : 0.04;
   const radius = 1 + random.normal(1.5 * error);
   const stretch = random.normal(error);
@@ -82,11 +82,11 @@ export function createBatchSampler(
   );
   const sample = (crop: Crop, view: Ellipse): Float32Array =>
     sampleCrop(crop, view, random, random.uniform(0, 2 * Math.PI));
-  const sampleSurface = (): Float32Array => sample(random.pick(data.surfaces), pickView(random));
+  const sampleSurface = (): Float32Array => sample(random.pick(data.surfaces), sampleView(random));
 
   function addCoveringCoin(samples: Float32Array, minDistance: number): void {
     const radius = random.uniform(0.75, 1.3);
-    const circle = pickCircleAtDistance(random, radius + random.uniform(minDistance, 1), radius);
+    const circle = sampleCircleAtDistance(random, radius + random.uniform(minDistance, 1), radius);
     const coveringSamples = sample(random.pick(coins), invertView(circle));
     blendAcrossCircle(samples, coveringSamples, circle, 'inside');
   }
@@ -94,9 +94,9 @@ export function createBatchSampler(
   function sampleOnSurface(crop: Crop, view: Ellipse): Float32Array {
     const samples = sample(crop, view);
     const coinClass = COIN_CLASSES[crop.classIndex];
-    if (coinClass && random.chance(0.5)) recolour(samples, METAL_CHROMA[coinClass.colour]);
+    if (coinClass && random.chance(0.5)) applyChroma(samples, METAL_CHROMA[coinClass.colour]);
     scaleContrast(samples, random.uniform(0.5, 1.4) * (random.chance(0.15) ? -0.7 : 1));
-    if (random.chance(0.25)) tarnish(samples, sampleSurface(), random.uniform(0.2, 0.8));
+    if (random.chance(0.25)) applyTarnish(samples, sampleSurface(), random.uniform(0.2, 0.8));
     if (crop.classIndex !== NOT_A_COIN_INDEX && random.chance(0.8)) {
       const surface = sampleSurface();
       const outline = invertView(view);
@@ -117,13 +117,14 @@ export function createBatchSampler(
 
   /** Besides other objects, the detector proposes parts of coins and the gaps between coins. */
   function sampleNonCoin(): Float32Array {
-    if (random.chance(0.35)) return sampleOnSurface(random.pick(data.falseRims), pickView(random));
+    if (random.chance(0.35))
+      return sampleOnSurface(random.pick(data.falseRims), sampleView(random));
     if (random.chance(0.55))
-      return sampleOnSurface(random.pick(data.distractors), pickView(random));
+      return sampleOnSurface(random.pick(data.distractors), sampleView(random));
     if (random.chance(0.55)) {
       const view = random.chance(0.6)
-        ? pickCircleAtDistance(random, random.uniform(0, 0.8), random.uniform(0.2, 0.55))
-        : pickCircleAtDistance(random, random.uniform(0.5, 1.2), random.uniform(0.6, 1.6));
+        ? sampleCircleAtDistance(random, random.uniform(0, 0.8), random.uniform(0.2, 0.55))
+        : sampleCircleAtDistance(random, random.uniform(0.5, 1.2), random.uniform(0.6, 1.6));
       return sampleOnSurface(random.pick(coins), view);
     }
     const samples = sampleSurface();
@@ -132,7 +133,7 @@ export function createBatchSampler(
   }
 
   /** Half of the picks weight the classes equally; the others favour those with more crops. */
-  function pickCoin(): Crop {
+  function selectCoin(): Crop {
     return random.pick(random.chance(0.5) ? random.pick(coinsByClass) : coins);
   }
 
@@ -140,9 +141,9 @@ export function createBatchSampler(
     const features = new Float32Array(size * FEATURE_LENGTH);
     const targets = new Float32Array(size * CLASS_COUNT).fill(LABEL_SMOOTHING / CLASS_COUNT);
     for (let index = 0; index < size; index++) {
-      const coin = random.chance(NOT_A_COIN_SHARE) ? undefined : pickCoin();
-      const samples = coin ? sampleOnSurface(coin, pickView(random)) : sampleNonCoin();
-      relight(samples, random);
+      const coin = random.chance(NOT_A_COIN_SHARE) ? undefined : selectCoin();
+      const samples = coin ? sampleOnSurface(coin, sampleView(random)) : sampleNonCoin();
+      applyLighting(samples, random);
       features.set(computeFeatures(samples), index * FEATURE_LENGTH);
       targets[index * CLASS_COUNT + (coin?.classIndex ?? NOT_A_COIN_INDEX)]! += 1 - LABEL_SMOOTHING;
     }

@@ -13,19 +13,19 @@ function repeat(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
-function pickColour(random: Random): string {
+function sampleColour(random: Random): string {
   const hue = random.chance(0.4) ? random.uniform(15, 50) : random.uniform(0, 360);
   const saturation = random.chance(0.6) ? random.uniform(0, 25) : random.uniform(25, 90);
   return `hsl(${hue},${saturation}%,${random.uniform(4, 96)}%)`;
 }
 
-function pickMetal(random: Random): string {
+function sampleMetalColour(random: Random): string {
   const saturation = random.chance(0.7) ? random.uniform(0, 10) : random.uniform(20, 55);
   return `hsl(${random.uniform(20, 55)},${saturation}%,${random.uniform(30, 85)}%)`;
 }
 
 /** Returns a colour that no coin has: saturated, and outside the range from copper to gold. */
-function pickPlastic(random: Random): string {
+function samplePlasticColour(random: Random): string {
   const hue = random.uniform(90, 362);
   return `hsl(${hue},${random.uniform(35, 100)}%,${random.uniform(25, 65)}%)`;
 }
@@ -55,7 +55,7 @@ function drawWeave(random: Random): string {
 function drawSurface(random: Random): string {
   const weave = random.chance(0.2) ? drawWeave(random) : '';
   const grain = drawGrain(random, random.chance(0.5) ? 0.1 : 0.6);
-  return `<rect ${FULL_FRAME} fill="${pickColour(random)}"/>${weave}${grain}`;
+  return `<rect ${FULL_FRAME} fill="${sampleColour(random)}"/>${weave}${grain}`;
 }
 
 function drawRidge(random: Random, radius: number): string {
@@ -72,7 +72,7 @@ function drawHole(x: number, y: number, radius: number): string {
 function drawText(random: Random, y: number): string {
   const text = repeat(random.uniform(1, 7), () => random.pick([...'ABEGKMORSaeghnos012358']));
   return `<text y="${y}" text-anchor="middle" font-size="${random.uniform(30, 150)}"
-    font-weight="bold" fill="${random.pick(['#111', '#eee', pickColour(random)])}">${text}</text>`;
+    font-weight="bold" fill="${random.pick(['#111', '#eee', sampleColour(random)])}">${text}</text>`;
 }
 
 /** Draws a shaded object with a shadow. `mask` is white where the object is, black in its holes. */
@@ -100,7 +100,7 @@ function drawButton(random: Random): string {
     const angle = (2 * Math.PI * index) / holeCount;
     return drawHole(distance * Math.cos(angle), distance * Math.sin(angle), holeRadius);
   });
-  const colour = random.pick([pickColour, pickMetal, pickPlastic])(random);
+  const colour = random.pick([sampleColour, sampleMetalColour, samplePlasticColour])(random);
   const ridges = repeat(random.uniform(0, 3), () => drawRidge(random, random.uniform(55, 95)));
   return drawSolid(random, DISC + holes, colour, ridges);
 }
@@ -110,7 +110,7 @@ function drawWasher(random: Random): string {
   const holeRadius = random.chance(0.65) ? random.uniform(26, 60) : random.uniform(60, 92);
   const hexagon = '<path d="M105 0 52 91H-52L-105 0-52-91H52Z" fill="white"/>';
   const mask = (random.chance(0.15) ? hexagon : DISC) + drawHole(0, 0, holeRadius);
-  const colour = random.chance(0.8) ? pickMetal(random) : pickColour(random);
+  const colour = random.chance(0.8) ? sampleMetalColour(random) : sampleColour(random);
   const ridges = repeat(random.uniform(0, 3), () =>
     drawRidge(random, random.pick([holeRadius, 97])),
   );
@@ -118,18 +118,18 @@ function drawWasher(random: Random): string {
 }
 
 function drawCap(random: Random): string {
-  const centre = `<circle r="${random.uniform(30, 85)}" fill="${pickColour(random)}"/>`;
+  const centre = `<circle r="${random.uniform(30, 85)}" fill="${sampleColour(random)}"/>`;
   const details = [
     random.chance(0.3) ? centre : '',
     repeat(random.uniform(0, 3), () => drawRidge(random, random.uniform(30, 97))),
     random.chance(0.4) ? drawText(random, 25) : '',
   ];
-  return drawSolid(random, DISC, pickPlastic(random), details.join(''));
+  return drawSolid(random, DISC, samplePlasticColour(random), details.join(''));
 }
 
 /** Draws a badge or a button without holes, with a coloured motif. */
 function drawBadge(random: Random): string {
-  const colours = [pickPlastic(random), `hsl(${random.uniform(0, 60)},90%,50%)`];
+  const colours = [samplePlasticColour(random), `hsl(${random.uniform(0, 60)},90%,50%)`];
   const spread = random.uniform(15, 45);
   const motif = repeat(
     random.uniform(4, 25),
@@ -137,7 +137,7 @@ function drawBadge(random: Random): string {
       rx="${random.uniform(4, 30)}" ry="${random.uniform(4, 30)}"
       fill="${random.pick(colours)}" opacity="${random.uniform(0.4, 1)}"/>`,
   );
-  return drawSolid(random, DISC, random.chance(0.5) ? '#eeeae2' : pickColour(random), motif);
+  return drawSolid(random, DISC, random.chance(0.5) ? '#eeeae2' : sampleColour(random), motif);
 }
 
 function drawDie(random: Random): string {
@@ -145,12 +145,12 @@ function drawDie(random: Random): string {
   const pips = repeat(random.uniform(0, 8), () =>
     drawHole(random.pick([-48, 0, 48]), random.pick([-48, 0, 48]), 17),
   );
-  return drawSolid(random, mask, pickColour(random), pips);
+  return drawSolid(random, mask, sampleColour(random), pips);
 }
 
 /** Draws flat ink, as on a banknote or a receipt: a seal, hatching and characters. */
 function drawPrint(random: Random): string {
-  const ink = `fill="none" stroke="${pickColour(random)}"`;
+  const ink = `fill="none" stroke="${sampleColour(random)}"`;
   const seal = `<circle r="95" ${ink} stroke-width="${random.uniform(4, 25)}"
     stroke-dasharray="${random.uniform(4, 40)} ${random.uniform(0, 8)}"/>`;
   const strokes = repeat(random.uniform(0, 14), () => {
@@ -163,7 +163,7 @@ function drawPrint(random: Random): string {
 
 /** Draws a soft spot, such as a reflection of a lamp, a stain or a shadow. */
 function drawSpot(random: Random): string {
-  const colour = random.pick(['white', 'black', pickColour(random)]);
+  const colour = random.pick(['white', 'black', sampleColour(random)]);
   return `<radialGradient id="spot">
       <stop offset="${random.uniform(0, 0.55)}" stop-color="${colour}"/>
       <stop offset="1" stop-color="${colour}" stop-opacity="0"/>
@@ -196,7 +196,7 @@ export function drawTextPicture(random: Random): Promise<Buffer> {
   const size = random.uniform(50, 160);
   const [ink, paper] = random.chance(0.6)
     ? ['#111', '#f4f4f0']
-    : [pickColour(random), pickColour(random)];
+    : [sampleColour(random), sampleColour(random)];
   const lines = repeat(400 / size, (index) => {
     const text = repeat(16, () => random.pick([...'abcdeegmnoopqs BCDGOQS035689@©$€ ']));
     return `<text y="${(index + 1) * size}">${text}</text>`;

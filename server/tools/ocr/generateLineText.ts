@@ -56,7 +56,7 @@ export async function loadCorpus(shareDirectory: string): Promise<Corpus> {
   return { languages, wordsByAccentedLetter };
 }
 
-function capitalise(word: string): string {
+function capitaliseFirstLetter(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
@@ -90,11 +90,11 @@ const PUNCTUATION_PATTERNS = [
   ...['è _', 'é _', 'È _', 'À _', 'É _', '_.com', 'www._', '_@'],
 ];
 
-function drawWord(corpus: Corpus, language: LanguageCorpus, random: Random): string {
+function sampleWord(corpus: Corpus, language: LanguageCorpus, random: Random): string {
   const word = random.chance(0.55)
     ? random.pick(random.pick(corpus.wordsByAccentedLetter))
     : random.pick(random.chance(0.5) ? language.dictionaryWords : language.proseWords);
-  const casedWord = random.chance(0.25) ? capitalise(word) : word;
+  const casedWord = random.chance(0.25) ? capitaliseFirstLetter(word) : word;
   return random.chance(0.25)
     ? random.pick(PUNCTUATION_PATTERNS).replace('_', () => casedWord)
     : casedWord;
@@ -144,7 +144,7 @@ export function generateLineText(corpus: Corpus, random: Random): string {
   } else {
     words = Array.from({ length: Math.floor(random.uniform(1, 5)) }, () => {
       if (random.chance(0.08)) return generateAddress(corpus, random);
-      if (kind === 'words' || random.chance(0.3)) return drawWord(corpus, language, random);
+      if (kind === 'words' || random.chance(0.3)) return sampleWord(corpus, language, random);
       return random.chance(0.5)
         ? generatePrice(random)
         : generateFromPattern(random.pick(CODE_PATTERNS), random);

@@ -83,7 +83,7 @@ function addMargin({ values, width, height }: Coverage, random: Random): Coverag
 }
 
 /** Imitates a receipt printer, whose dots are either on or off. */
-function pixelate({ values, width }: Coverage, random: Random): void {
+function applyDotMatrix({ values, width }: Coverage, random: Random): void {
   const dotSize = random.uniform(1.8, 3);
   const source = values.slice();
   const snapToDot = (position: number): number =>
@@ -115,12 +115,15 @@ function degradePrint({ values, width, height }: Coverage, random: Random): void
   }
 }
 
-function drawColours(random: Random): { foreground: number[]; background: number[] } {
+function sampleColours(random: Random): { foreground: number[]; background: number[] } {
   const tintRange = random.chance(0.25) ? 70 : 10;
-  const drawColour = (level: number): number[] =>
+  const sampleColour = (level: number): number[] =>
     [0, 1, 2].map(() => level + random.uniform(-tintRange, tintRange));
   const lightLevel = random.chance(0.3) ? 255 : random.uniform(110, 250);
-  const [light, dark] = [drawColour(lightLevel), drawColour(lightLevel * random.uniform(0, 0.5))];
+  const [light, dark] = [
+    sampleColour(lightLevel),
+    sampleColour(lightLevel * random.uniform(0, 0.5)),
+  ];
   return random.chance(0.15)
     ? { foreground: light, background: dark }
     : { foreground: dark, background: light };
@@ -144,7 +147,7 @@ async function simulateCapture(coverage: Coverage, random: Random): Promise<RgbI
     .raw()
     .toBuffer();
 
-  const { foreground, background } = drawColours(random);
+  const { foreground, background } = sampleColours(random);
   const isBinarised = scale > 0.45 && random.chance(0.2);
   const threshold = random.uniform(0.2, 0.45);
   const gamma = random.uniform(0.6, 1.3);
@@ -170,21 +173,21 @@ async function simulateCapture(coverage: Coverage, random: Random): Promise<RgbI
 export async function renderLineImage(text: string, font: Font, random: Random): Promise<RgbImage> {
   const glyphs = await renderGlyphs(text, font, random);
   const coverage = addMargin(glyphs, random);
-  if (random.chance(0.15)) pixelate(coverage, random);
+  if (random.chance(0.15)) applyDotMatrix(coverage, random);
   degradePrint(coverage, random);
   const photo = await simulateCapture(coverage, random);
 
   const [scaleX, scaleY] = [photo.width / coverage.width, photo.height / coverage.height];
   const regionHeight = Math.max(glyphs.height, 0.7 * FONT_SIZE) * random.uniform(1, 1.55);
   const maxOffset = Math.max(0, regionHeight - glyphs.height) / 3 + 1;
-  const drawPoint = (x: number): { x: number; y: number } => ({
+  const samplePoint = (x: number): { x: number; y: number } => ({
     x: x * scaleX,
     y: (coverage.height / 2 + random.uniform(-maxOffset, maxOffset)) * scaleY,
   });
   return sampleLineImage(photo, {
     centreLine: [
-      drawPoint(random.uniform(0, MARGIN)),
-      drawPoint(coverage.width - random.uniform(0, MARGIN)),
+      samplePoint(random.uniform(0, MARGIN)),
+      samplePoint(coverage.width - random.uniform(0, MARGIN)),
     ],
     height: regionHeight * scaleY,
   });

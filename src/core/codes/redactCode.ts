@@ -30,9 +30,9 @@ function removeEmbeddedSecrets(text: string): string {
   // vCard and iCalendar can fold a line in the middle of a secret.
   const unfoldedText = /^\s*BEGIN:/i.test(text) ? text.replace(/\r?\n[ \t]/g, '') : text;
   const match = SECRET_CODE_START.exec(unfoldedText);
-  const keptText =
+  const retainedText =
     match === null ? unfoldedText : `${unfoldedText.slice(0, match.index + match[0].length)}…`;
-  const redactedText = keptText.replace(URL_PASSWORD, '$1@');
+  const redactedText = retainedText.replace(URL_PASSWORD, '$1@');
   return redactedText === unfoldedText ? text : redactedText;
 }
 

@@ -3,13 +3,13 @@ import { truncateText } from '@siskin/contract';
 /** Where a chunk may end, the most preferable first: paragraph, sentence, line and word. */
 const BOUNDARY_PATTERNS = [/\n\s*\n/g, /[.!?…]\s/g, /\n/g, /\s/g];
 
-function findChunkEnd(window: string): number {
+function findChunkEnd(prefix: string): number {
   for (const pattern of BOUNDARY_PATTERNS) {
-    const lastMatch = [...window.matchAll(pattern)].at(-1);
+    const lastMatch = [...prefix.matchAll(pattern)].at(-1);
     const end = lastMatch === undefined ? 0 : lastMatch.index + lastMatch[0].length;
-    if (end > window.length / 2) return end;
+    if (end > prefix.length / 2) return end;
   }
-  return window.length;
+  return prefix.length;
 }
 
 /** Splits `text` into chunks of at most `maxLength` (2 or more) whose concatenation is `text`. */

@@ -19,7 +19,7 @@ export function selectCandidate(scan: VisualScan, selectedIndex: number): Visual
   return updateTitle({ ...scan, typedLabel: null, match: { ...scan.match, selectedIndex } });
 }
 
-export function setTypedName(scan: VisualScan, typedLabel: string): VisualScan {
+export function setTypedLabel(scan: VisualScan, typedLabel: string): VisualScan {
   return updateTitle({ ...scan, status: 'complete', typedLabel });
 }
 

@@ -6,7 +6,7 @@ import { enterText, goBack, loadPhoto, press, scanBarcode, takePhoto } from '@/t
 import { CANNED_VISUAL_RESULT } from '../../../dev/fakeServices/cannedResults';
 import { SAMPLE_BARCODES } from '../../../dev/sampleData/sampleProducts';
 
-const [FIRST_ANSWER, ALTERNATIVE, UNPRICED_ALTERNATIVE] = CANNED_VISUAL_RESULT.candidates;
+const [TOP_CANDIDATE, ALTERNATIVE, UNPRICED_ALTERNATIVE] = CANNED_VISUAL_RESULT.candidates;
 
 async function showResult(result = CANNED_VISUAL_RESULT) {
   const app = await renderApp();
@@ -18,7 +18,7 @@ async function showResult(result = CANNED_VISUAL_RESULT) {
 it('prices the item by its barcode', async () => {
   const app = await showResult();
 
-  expect(app.services.getOffers.mock.lastCall?.[0]).toEqual({ barcode: FIRST_ANSWER!.barcode });
+  expect(app.services.getOffers.mock.lastCall?.[0]).toEqual({ barcode: TOP_CANDIDATE!.barcode });
   expect(screen.getAllByRole('link')[0]).toHaveTextContent(/Best.*\$3\.29/);
 });
 
@@ -60,7 +60,7 @@ it('loads the offers of a tapped alternative', async () => {
 it('keeps the first answer reachable', async () => {
   await showResult();
   await press(ALTERNATIVE!.label);
-  await press(FIRST_ANSWER!.label);
+  await press(TOP_CANDIDATE!.label);
 
   expect(screen.getByText('94% match')).toBeOnTheScreen();
 });

@@ -64,15 +64,15 @@ function listContactFields(contact: ContactPayload): CodeField[] {
 }
 
 function listEventFields(event: EventPayload, { formatDate, formatTime }: Formatters): CodeField[] {
-  function formatMoment(isoText: string | null): string | null {
+  function formatDateTime(isoText: string | null): string | null {
     if (isoText === null) return null;
     // Unlike `new Date`, this reads a date without a time in the device's zone.
     const date = parseISO(isoText);
     return event.isAllDay ? formatDate(date) : `${formatDate(date)}, ${formatTime(date)}`;
   }
   return [
-    ...listField('starts', formatMoment(event.startsAt)),
-    ...listField('ends', event.endsAt === event.startsAt ? null : formatMoment(event.endsAt)),
+    ...listField('starts', formatDateTime(event.startsAt)),
+    ...listField('ends', event.endsAt === event.startsAt ? null : formatDateTime(event.endsAt)),
     ...listField('timeZone', event.timeZone),
     ...listField('place', event.location),
     ...listField('details', event.description),

@@ -59,17 +59,17 @@ function CorrectionSheet({ scan, coinIndex, onClose }: CorrectionSheetProps): Re
 
 export function CoinPhoto({ scan }: { scan: CoinScan }): ReactElement | null {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const screen = useWindowDimensions();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   if (scan.imagePath === null) return null;
-  const width = Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.lg;
+  const width = Math.min(screen.width, sizes.maxContentWidth) - 2 * spacing.lg;
 
   return (
     <View style={styles.container}>
       <CoinViewport
         imagePath={scan.imagePath}
         coins={scan.coins}
-        bounds={{ width, height: window.height * MAX_HEIGHT_FRACTION }}
+        bounds={{ width, height: screen.height * MAX_HEIGHT_FRACTION }}
         renderOverlay={(photoSize) => (
           <CoinMarkers scan={scan} photoSize={photoSize} onSelect={setSelectedIndex} />
         )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findCachedOffers, getOfferQuery } from '@/core/offers/scanOffers';
 import type { VisualScan } from '@/core/scans/scanSchema';
-import { setTypedName } from '@/core/visual/visualMatch';
+import { setTypedLabel } from '@/core/visual/visualMatch';
 import { useOffersRequest } from '@/hooks/useOffersRequest';
 import { useVisualRequest } from '@/hooks/usePhotoRequests';
 import { useScanUpdater } from '@/hooks/useScan';
@@ -47,7 +47,7 @@ function VisualNameSearch({ scan }: { scan: VisualScan }): ReactElement {
   return (
     <NameSearch
       initialName={scan.typedLabel}
-      onSearch={(name) => updateScan((current) => setTypedName(current, name))}
+      onSearch={(name) => updateScan((current) => setTypedLabel(current, name))}
     />
   );
 }

@@ -7,11 +7,11 @@ import { splitBlocks } from './splitBlocks';
 const MAX_FRAGMENT_GAP = 0.3;
 const MAX_FRAGMENT_HEIGHT_RATIO = 1.6;
 
-export interface PlacedRegion extends LineBox {
+export interface PositionedRegion extends LineBox {
   region: TextRegion;
 }
 
-function areFragments(left: PlacedRegion, right: PlacedRegion): boolean {
+function areFragments(left: PositionedRegion, right: PositionedRegion): boolean {
   const minHeight = Math.min(left.height, right.height);
   return (
     right.left - left.right < MAX_FRAGMENT_GAP * minHeight &&
@@ -36,7 +36,7 @@ function resamplePolyline(polyline: readonly Point[], spacing: number): Point[] 
   return [...points, polyline.at(-1)!];
 }
 
-function joinFragments(left: PlacedRegion, right: PlacedRegion): TextRegion {
+function joinFragments(left: PositionedRegion, right: PositionedRegion): TextRegion {
   if (right.right <= left.right) return left.region;
   const [leftWidth, rightWidth] = [measureWidth(left), measureWidth(right)];
   const height = (left.height * leftWidth + right.height * rightWidth) / (leftWidth + rightWidth);
@@ -59,19 +59,22 @@ function joinFragments(left: PlacedRegion, right: PlacedRegion): TextRegion {
  * Puts `regions` in reading order, and joins those that the detector split at a wide space. Columns
  * are separated first, because a gutter can be as narrow as such a space.
  */
-export function arrangeRegions(regions: readonly TextRegion[], pageAngle: number): PlacedRegion[] {
-  const placeRegion = (region: TextRegion): PlacedRegion => ({
+export function arrangeRegions(
+  regions: readonly TextRegion[],
+  pageAngle: number,
+): PositionedRegion[] {
+  const positionRegion = (region: TextRegion): PositionedRegion => ({
     ...createLineBox(region, pageAngle),
     region,
   });
-  return splitBlocks(regions.map(placeRegion))
+  return splitBlocks(regions.map(positionRegion))
     .flat()
     .flatMap((row) => {
-      const lines: PlacedRegion[] = [];
+      const lines: PositionedRegion[] = [];
       for (const fragment of row) {
         const previous = lines.at(-1);
         if (previous && areFragments(previous, fragment)) {
-          lines[lines.length - 1] = placeRegion(joinFragments(previous, fragment));
+          lines[lines.length - 1] = positionRegion(joinFragments(previous, fragment));
         } else {
           lines.push(fragment);
         }

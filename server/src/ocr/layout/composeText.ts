@@ -104,7 +104,7 @@ function isWrapped(rows: readonly Row[], index: number): boolean {
 }
 
 /** Tells wrapped prose from a list whose items happen to be of similar length. */
-function readsAsProse(rows: readonly Row[]): boolean {
+function isProseParagraph(rows: readonly Row[]): boolean {
   const laterRows = rows.slice(1);
   const continuations = laterRows.filter((row, index) => continuesSentence(rows[index]!, row));
   return (
@@ -130,7 +130,7 @@ function groupParagraphs(rows: readonly Row[]): Paragraph[] {
   });
 
   return candidates.flatMap((paragraph) =>
-    readsAsProse(paragraph.rows)
+    isProseParagraph(paragraph.rows)
       ? [paragraph]
       : paragraph.rows.map((row, index) => ({
           rows: [row],

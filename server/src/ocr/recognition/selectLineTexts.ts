@@ -16,11 +16,11 @@ const MISSING_SPACE_COST = 8;
 const UNKNOWN_ACCENT_COST = 2;
 const MAX_LANGUAGE_SWITCH_COST = 3;
 
-/** Removing a word lowers the cost, so this much of it is refunded to keep short words. */
-const WORD_REFUND = 2;
+/** Removing a word lowers the cost, so each word gets this bonus to keep short words. */
+const WORD_INSERTION_BONUS = 2;
 
-/** The recogniser underrates a narrow space, so each space between two words refunds this much. */
-const SPACE_REFUND = 2;
+/** The recogniser underrates a narrow space, so each space between two words gets this bonus. */
+const SPACE_INSERTION_BONUS = 2;
 
 /** A token includes the apostrophe of `l'eau`, and the ending of `baby's` and `don't`. */
 const TOKEN_PATTERN = /[\p{L}\d]+(?:'(?:[st]\b)?)?/gu;
@@ -56,17 +56,17 @@ function sumCosts(selections: readonly Selection[]): number {
   return computeSum(selections.map(({ cost }) => cost));
 }
 
-function findCheapest(selections: readonly Selection[]): Selection {
-  return selections.reduce((cheapest, other) => (other.cost < cheapest.cost ? other : cheapest));
+function findLowestCost(selections: readonly Selection[]): Selection {
+  return selections.reduce((lowest, other) => (other.cost < lowest.cost ? other : lowest));
 }
 
 function selectCandidate(candidates: readonly WordCandidate[], lexicon: Lexicon): Selection {
-  return findCheapest(
+  return findLowestCost(
     candidates.map(({ text, probability }) => {
       const tokens = text.match(TOKEN_PATTERN) ?? [];
-      const costs = tokens.map((token) => computeTokenCost(token, lexicon) - WORD_REFUND);
+      const costs = tokens.map((token) => computeTokenCost(token, lexicon) - WORD_INSERTION_BONUS);
       if (MISSING_SPACE_PATTERN.test(text)) costs.push(MISSING_SPACE_COST);
-      costs.push(-SPACE_REFUND * (text.match(/\p{L} \p{L}/gu)?.length ?? 0));
+      costs.push(-SPACE_INSERTION_BONUS * (text.match(/\p{L} \p{L}/gu)?.length ?? 0));
       return { text, cost: LEXICON_WEIGHT * computeSum(costs) - Math.log(probability) };
     }),
   );
@@ -97,6 +97,6 @@ export function selectLineTexts(lines: readonly DecodedLine[]): string[] {
       );
       return { text, cost: cost + switchCost };
     });
-    return findCheapest(selections).text;
+    return findLowestCost(selections).text;
   });
 }

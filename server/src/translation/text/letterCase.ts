@@ -21,7 +21,7 @@ function convertToLowerCase(segment: string): string {
 /** Matches the first letter of the first word, unless that word is a number or a placeholder. */
 const INITIAL_LETTER = /(?<=^[^\p{L}\d]*)\p{L}(?!\d)/u;
 
-function capitalise(segment: string): string {
+function capitaliseFirstLetter(segment: string): string {
   return segment.replace(INITIAL_LETTER, (letter) => letter.toUpperCase());
 }
 
@@ -32,16 +32,18 @@ export function normaliseCase(segment: string, language: Language): string {
   const prefersLowerCase = isLabel(segment) && language !== 'de';
   if (isUpperCase(segment)) {
     if (prefersLowerCase) return lowerCaseSegment;
-    const sentence = capitalise(lowerCaseSegment);
+    const sentence = capitaliseFirstLetter(lowerCaseSegment);
     return language === 'en' ? sentence.replace(/\bi(?=[ '’])/g, 'I') : sentence;
   }
-  return prefersLowerCase && segment === capitalise(lowerCaseSegment) ? lowerCaseSegment : segment;
+  return prefersLowerCase && segment === capitaliseFirstLetter(lowerCaseSegment)
+    ? lowerCaseSegment
+    : segment;
 }
 
 /** Gives `translation` the letter case of the masked `segment` that it was translated from. */
 export function restoreCase(translation: string, segment: string): string {
   if (isUpperCase(segment)) return translation.toUpperCase();
-  return segment === capitalise(segment) && INITIAL_LETTER.test(segment)
-    ? capitalise(translation)
+  return segment === capitaliseFirstLetter(segment) && INITIAL_LETTER.test(segment)
+    ? capitaliseFirstLetter(translation)
     : translation;
 }

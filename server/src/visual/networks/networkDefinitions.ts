@@ -33,11 +33,11 @@ export interface NetworkDefinition {
 const EFFICIENTNET_BLOCK_COUNT = 30;
 const MOBILENET_BLOCK_OFFSETS = [0, 5, 10, 16, 21, 27, 33, 38, 44, 50, 56, 61, 67, 73, 78, 84, 90];
 
-function nameEfficientNetLayer(prefix: string): LayerFiles {
+function getEfficientNetLayerFiles(prefix: string): LayerFiles {
   return { weights: `${prefix}_w`, bias: `${prefix}_b` };
 }
 
-function nameMobileNetLayer(layerNumber: number): LayerFiles {
+function getMobileNetLayerFiles(layerNumber: number): LayerFiles {
   return { weights: `w${layerNumber}`, bias: `b${layerNumber}` };
 }
 
@@ -47,12 +47,12 @@ export const NETWORK_DEFINITIONS: NetworkDefinition[] = [
     weightDirectory: 'efficientnet_fp16_nchw_optimized/weights',
     weightChecksum: '8666de31f019dd00a7a457a529d0b2893ea2405bba1b265c3dfcbeb59aab650d',
     blocks: Array.from({ length: EFFICIENTNET_BLOCK_COUNT }, (_, index) => [
-      nameEfficientNetLayer(`block${index}_conv0`),
-      nameEfficientNetLayer(`block${index}_conv1`),
-      nameEfficientNetLayer(`block${index}_conv2`),
+      getEfficientNetLayerFiles(`block${index}_conv0`),
+      getEfficientNetLayerFiles(`block${index}_conv1`),
+      getEfficientNetLayerFiles(`block${index}_conv2`),
     ]),
-    head: nameEfficientNetLayer('conv0'),
-    classifier: nameEfficientNetLayer('dense0'),
+    head: getEfficientNetLayerFiles('conv0'),
+    classifier: getEfficientNetLayerFiles('dense0'),
     strideTwoBlocks: [1, 5, 9, 21],
     hasTensorFlowPadding: true,
     featureBlocks: [5, 9, 12, 15, 18, 21, 25, 29],
@@ -64,12 +64,12 @@ export const NETWORK_DEFINITIONS: NetworkDefinition[] = [
     weightDirectory: 'mobilenetv2_fp16_nchw_optimized/weights',
     weightChecksum: '2d0441858e3cbb24fe23633d7624b1ed755ecf197f38143d7ddeada4cecb2fbe',
     blocks: MOBILENET_BLOCK_OFFSETS.map((offset) => [
-      nameMobileNetLayer(offset),
-      nameMobileNetLayer(offset + 2),
-      nameMobileNetLayer(offset + 4),
+      getMobileNetLayerFiles(offset),
+      getMobileNetLayerFiles(offset + 2),
+      getMobileNetLayerFiles(offset + 4),
     ]),
-    head: nameMobileNetLayer(95),
-    classifier: nameMobileNetLayer(104),
+    head: getMobileNetLayerFiles(95),
+    classifier: getMobileNetLayerFiles(104),
     strideTwoBlocks: [1, 3, 6, 13],
     hasTensorFlowPadding: false,
     featureBlocks: [3, 6, 8, 10, 13, 15, 16],

@@ -26,7 +26,7 @@ function prefixTerms(prefix: string, evidence: Evidence): Evidence {
   );
 }
 
-function weighAppearance(signals: ProductSignals): Evidence {
+function collectAppearanceEvidence(signals: ProductSignals): Evidence {
   const { appearance, isPackaged, bestPhotoSimilarity, text } = signals;
   if (appearance === null) {
     return { 'text.bias': 1, 'text.brandAndName': text.brandCoverage * text.nameCoverage };
@@ -41,7 +41,7 @@ function weighAppearance(signals: ProductSignals): Evidence {
   });
 }
 
-function weighAlignment(alignment: PackAlignment | null): Evidence {
+function collectAlignmentEvidence(alignment: PackAlignment | null): Evidence {
   if (alignment === null || alignment.inlierCount <= CHANCE_INLIER_COUNT) return {};
   const excessCount = alignment.inlierCount - CHANCE_INLIER_COUNT;
   const reliability = Math.min(1, excessCount / (RELIABLE_INLIER_COUNT - CHANCE_INLIER_COUNT));
@@ -54,7 +54,7 @@ function weighAlignment(alignment: PackAlignment | null): Evidence {
   };
 }
 
-function weighText(text: TextAgreement): Evidence {
+function collectTextEvidence(text: TextAgreement): Evidence {
   return {
     brandCoverage: text.brandCoverage,
     nameCoverage: text.nameCoverage,
@@ -65,7 +65,7 @@ function weighText(text: TextAgreement): Evidence {
 }
 
 /** These terms reject a look-alike that the catalogue lacks, however well its design matches. */
-function weighVetoes(text: TextAgreement): Evidence {
+function collectMismatchEvidence(text: TextAgreement): Evidence {
   const unmatched = Math.log1p(text.unmatchedAmount);
   const unmatchedShare = unmatched / (unmatched + Math.log1p(text.matchedAmount) + Number.EPSILON);
   const missingShare = 1 - Math.max(text.nameCoverage, text.packCoverage);
@@ -79,11 +79,14 @@ function weighVetoes(text: TextAgreement): Evidence {
 
 /** Text and alignment have separate weights for products with photos, renders or only text. */
 export function collectProductEvidence(signals: ProductSignals): Evidence {
-  const packEvidence = { ...weighAlignment(signals.alignment), ...weighText(signals.text) };
+  const packEvidence = {
+    ...collectAlignmentEvidence(signals.alignment),
+    ...collectTextEvidence(signals.text),
+  };
   return {
-    ...weighAppearance(signals),
+    ...collectAppearanceEvidence(signals),
     ...(signals.isPackaged &&
-      prefixTerms(signals.appearance ? 'pack' : 'text', weighVetoes(signals.text))),
+      prefixTerms(signals.appearance ? 'pack' : 'text', collectMismatchEvidence(signals.text))),
     ...prefixTerms(signals.appearance?.viewKind ?? 'text', packEvidence),
   };
 }

@@ -6,7 +6,7 @@ import { computeSoftmax } from '../../math/statistics';
 import type { ProductIdentity } from '../index/candidateRepository';
 import { scoreEvidence, type Evidence } from './evidence';
 import fittedWeights from './evidenceWeights.json';
-import type { Candidate } from './gatherCandidates';
+import type { Candidate } from './collectCandidates';
 
 /** The score of "none of the candidates", to which all other scores are relative. */
 const NO_MATCH_SCORE = 0;

@@ -41,14 +41,16 @@ function findBestSimilarity(word: string, others: string[]): number {
   return Math.max(0, ...others.map((other) => measureWordSimilarity(word, other)));
 }
 
-function weighWord(word: string): number {
+function computeWordWeight(word: string): number {
   return Math.min(1, word.length / FULL_WEIGHT_LENGTH);
 }
 
 function measureCoverage(productWords: string[], photoWords: string[]): number {
   if (productWords.length === 0) return 0;
-  const found = productWords.map((word) => weighWord(word) * findBestSimilarity(word, photoWords));
-  return computeSum(found) / computeSum(productWords.map(weighWord));
+  const matchedWeights = productWords.map(
+    (word) => computeWordWeight(word) * findBestSimilarity(word, photoWords),
+  );
+  return computeSum(matchedWeights) / computeSum(productWords.map(computeWordWeight));
 }
 
 /** Compares the words read in a photo with the text of each of the candidate `products`. */
@@ -67,7 +69,7 @@ export function compareText(photoWords: PackageWord[], products: ProductText[]):
       computeSum(
         photoWords.map(({ text, prominence }, index) => {
           const column = columns[index]!;
-          return prominence * weighWord(text) * getShare(column[productIndex]!, column);
+          return prominence * computeWordWeight(text) * getShare(column[productIndex]!, column);
         }),
       );
     return {

@@ -11,7 +11,7 @@ export interface GenericName {
 }
 
 /** Lists the most probable names, given the ImageNet logits of each network. */
-export function nameGenericItem(networkLogits: Float32Array[]): GenericName[] {
+export function rankGenericNames(networkLogits: Float32Array[]): GenericName[] {
   if (networkLogits.length === 0) return [];
   const distributions = networkLogits.map((logits) => computeSoftmax([...logits]));
   return Object.entries(GENERIC_NAMES)

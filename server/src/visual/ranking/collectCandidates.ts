@@ -24,7 +24,7 @@ function isPackaged({ gtin, brand }: ProductIdentity): boolean {
 }
 
 /** Lists what `photo` may show, with the evidence for each candidate. */
-export async function gatherCandidates(
+export async function collectCandidates(
   { database, index, alignPacks }: SearchContext,
   photo: PhotoAnalysis,
 ): Promise<Candidate[]> {
