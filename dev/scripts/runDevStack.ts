@@ -5,8 +5,10 @@ import { join } from 'node:path';
 
 import { readServerConfig, type ServerConfig } from '../../server/src/config';
 import { createDatabaseIfMissing } from '../../server/src/database/createDatabase';
+import { startServer } from '../../server/src/startServer';
 import { writeSampleCatalogue, type SampleCatalogue } from '../sampleData/writeSampleCatalogue';
 import { writeSamplePictures } from '../sampleData/writeSamplePictures';
+import { importSampleCatalogue } from './importSampleCatalogue';
 import {
   PREVIEW_DIRECTORY,
   PUBLIC_DIRECTORY,
@@ -14,7 +16,6 @@ import {
   SAMPLE_PICTURE_DIRECTORY,
 } from './paths';
 import { runMetro } from './runMetro';
-import { startSampleBackend } from './startSampleBackend';
 
 export const DEV_MODES = ['preview', 'fake', 'phone'] as const;
 export type DevMode = (typeof DEV_MODES)[number];
@@ -99,7 +100,8 @@ export async function runDevStack(mode: DevMode): Promise<void> {
     host: mode === 'phone' ? findLocalNetworkAddress() : '127.0.0.1',
   };
   await createDatabaseIfMissing(config.databaseUrl);
-  const server = await startSampleBackend(config, await writeSampleFiles());
+  await importSampleCatalogue(await writeSampleFiles(), config);
+  const server = await startServer(config);
   try {
     await (mode === 'phone' ? runPhoneBundler : runPreview)(server.url, createStopSignal());
   } finally {

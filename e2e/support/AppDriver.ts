@@ -113,16 +113,6 @@ export class AppDriver {
     await this.page.mouse.up();
   }
 
-  /** Presses a button that shows a dialog, accepts the dialog and returns its text. */
-  async pressAndAcceptDialog(buttonName: string): Promise<string> {
-    const messagePromise = this.page.waitForEvent('dialog').then(async (dialog) => {
-      await dialog.accept();
-      return dialog.message();
-    });
-    await this.getButton(buttonName).click();
-    return messagePromise;
-  }
-
   readClipboard(): Promise<string> {
     return this.page.evaluate(() => navigator.clipboard.readText());
   }

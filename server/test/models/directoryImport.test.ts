@@ -8,13 +8,8 @@ import { readModel } from '../../src/translation/bergamot/modelFiles';
 import { probeModel } from '../../src/translation/bergamot/probeModel';
 import { installModel } from '../../src/translation/import/installModel';
 import { listDirectoryModels } from '../../src/translation/import/listDirectoryModels';
-import {
-  acceptModel,
-  COMPRESSED_FILES,
-  createTemporaryDirectory,
-  MODEL_FILES,
-  writeSourceFiles,
-} from './modelFixtures';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
+import { acceptModel, COMPRESSED_FILES, MODEL_FILES, writeSourceFiles } from './modelFixtures';
 
 async function createSource(context: TestContext, files?: Record<string, Buffer>) {
   const sourceDirectory = await createTemporaryDirectory(context);

@@ -5,8 +5,9 @@ import { it, type TestContext } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { RELEASE, startLocalRegistry } from './localRegistry';
-import { createTemporaryDirectory, writeSourceFiles } from './modelFixtures';
+import { writeSourceFiles } from './modelFixtures';
 
 const COMMAND_PATH = fileURLToPath(new URL('../../src/cli/importModels.ts', import.meta.url));
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { it, type TestContext } from 'node:test';
 
 import { installDirectory } from '../../src/models/installDirectory';
-import { createTemporaryDirectory } from './modelFixtures';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
 async function installOldVersion(context: TestContext) {
   const parentDirectory = await createTemporaryDirectory(context);

@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { TestContext } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
 import type { BergamotModel, ModelFiles } from '../../src/translation/bergamot/modelFiles';
@@ -26,12 +24,6 @@ export async function acceptModel(files: ModelFiles): Promise<BergamotModel> {
 
 export function computeChecksum(bytes: Buffer): string {
   return createHash('sha256').update(bytes).digest('hex');
-}
-
-export async function createTemporaryDirectory(context: TestContext): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'siskin-test-'));
-  context.after(() => rm(directory, { recursive: true }));
-  return directory;
 }
 
 /** Writes `files` and their SHA256SUMS to `directory`. */

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { createTextRecogniser } from '../../src/ocr/createTextRecogniser';
 import runOcrTask from '../../src/ocr/ocrTask';
-import type { WorkerPool } from '../../src/workers/workerPool';
+import { inProcessPool } from '../support/inProcessPool';
 import { curvePage, renderPage } from './renderPage';
 
 const PROSE_LINES = [
@@ -15,13 +15,6 @@ const PROSE_LINES = [
   'which is usually before sunset.',
 ];
 const PROSE = PROSE_LINES.join(' ');
-
-const inProcessPool: WorkerPool = {
-  async runTask(moduleUrl, input, signal) {
-    const taskModule = await import(moduleUrl.href);
-    return taskModule.default(input, async () => signal.throwIfAborted());
-  },
-};
 
 function recogniseImage(imageBytes: Uint8Array, readingTimeoutMs?: number): Promise<OcrResult> {
   const recogniser = createTextRecogniser({ pool: inProcessPool, readingTimeoutMs });

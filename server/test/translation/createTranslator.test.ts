@@ -6,8 +6,9 @@ import { afterEach, it } from 'node:test';
 import { findApertiumSteps } from '../../src/translation/apertium/findApertiumSteps';
 import { createTranslator } from '../../src/translation/createTranslator';
 import { installModel } from '../../src/translation/import/installModel';
-import { acceptModel, createTemporaryDirectory, MODEL_FILES } from '../models/modelFixtures';
+import { acceptModel, MODEL_FILES } from '../models/modelFixtures';
 import { createMemoryLogger } from '../support/memoryLogger';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
 const ORIGINAL_PATH = process.env.PATH;
 afterEach(() => {

@@ -7,7 +7,7 @@ import { it, type TestContext } from 'node:test';
 
 import { createApertiumEngine } from '../../src/translation/apertium/createApertiumEngine';
 import { startPipeline } from '../../src/translation/apertium/startPipeline';
-import { createTemporaryDirectory } from '../models/modelFixtures';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { waitUntil } from '../support/waitUntil';
 
 const TIMEOUT_MS = 60_000;

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { it, type TestContext } from 'node:test';
 
 import { importImageNetworks } from '../../src/visual/importImageNetworks';
-import { createTemporaryDirectory } from '../models/modelFixtures';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { createNetworkSource, installNetworks, type NetworkSource } from './miniatureNetworks';
 
 const MODEL_FILE_NAMES = ['efficientnet-lite4.onnx', 'mobilenet-v2.onnx'];

@@ -10,7 +10,7 @@ import {
   type LayerFiles,
   type NetworkDefinition,
 } from '../../src/visual/networks/networkDefinitions';
-import { withTemporaryDirectory } from './sampleCatalogue';
+import { withTemporaryDirectory } from '../support/temporaryDirectory';
 
 const CHANNEL_COUNT = 8;
 const CLASS_COUNT = 1000;

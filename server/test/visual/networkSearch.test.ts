@@ -8,17 +8,12 @@ import { MIN_VISUAL_CONFIDENCE } from '@siskin/contract';
 import { createVisualSearch } from '../../src/visual/createVisualSearch';
 import { GENERIC_NAMES } from '../../src/visual/networks/genericNames';
 import { updateVisualIndex } from '../../src/visual/updateVisualIndex';
-import type { WorkerPool } from '../../src/workers/workerPool';
-import { createTemporaryDirectory } from '../models/modelFixtures';
+import { inProcessPool } from '../support/inProcessPool';
 import { createMemoryLogger } from '../support/memoryLogger';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { createTestDatabase } from '../support/testDatabase';
 import { createNetworkSource, installNetworks } from './miniatureNetworks';
 import { drawLooseGoods, importLooseGoods } from './sampleCatalogue';
-
-const inlinePool: WorkerPool = {
-  runTask: async (moduleUrl, input) =>
-    (await import(moduleUrl.href)).default(input, async () => {}),
-};
 
 async function createNetworkDirectory(context: TestContext, classIndex?: number): Promise<string> {
   const modelDirectory = await createTemporaryDirectory(context);
@@ -29,7 +24,12 @@ async function createNetworkDirectory(context: TestContext, classIndex?: number)
 async function createSearch(context: TestContext, modelDirectory: string) {
   const { database, close } = await createTestDatabase();
   const { logger, lines } = createMemoryLogger();
-  const search = await createVisualSearch({ pool: inlinePool, database, modelDirectory, logger });
+  const search = await createVisualSearch({
+    pool: inProcessPool,
+    database,
+    modelDirectory,
+    logger,
+  });
   context.after(() => search.close().then(close));
   return {
     database,

@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { drawPack, PACK_SIDE } from '../../../dev/sampleData/drawing/drawPack';
@@ -9,6 +8,7 @@ import { PRODUCT_DEFINITIONS } from '../../../dev/sampleData/products/productDef
 import type { ImportSummary } from '../../src/catalogue/import/importReport';
 import { importCatalogue } from '../../src/catalogue/importCatalogue';
 import type { Database } from '../../src/database/connectDatabase';
+import { withTemporaryDirectory } from '../support/temporaryDirectory';
 
 export interface ImportTarget {
   database: Database;
@@ -25,17 +25,6 @@ export function findSampleProduct(name: string): ProductDefinition {
 export function drawCatalogueImage(product: ProductDefinition): Promise<Buffer> {
   const image = renderSvg(drawPack(product), { width: PACK_SIDE, height: PACK_SIDE });
   return image.flatten({ background: 'white' }).jpeg().toBuffer();
-}
-
-export async function withTemporaryDirectory<Result>(
-  operation: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(join(tmpdir(), 'siskin-visual-'));
-  try {
-    return await operation(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
 }
 
 /** Imports a `reference-photos` directory that holds `manifest` and `files`. */
