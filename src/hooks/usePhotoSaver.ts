@@ -1,5 +1,5 @@
 import type { Rectangle } from '@/core/geometry';
-import { createPhotoScan, type PhotoScanKind } from '@/core/scans/newScan';
+import { createPhotoScan, createScanIdentity, type PhotoScanKind } from '@/core/scans/newScan';
 import { createScanFilePath } from '@/core/scans/scanFiles';
 import type { Scan, VisualScan } from '@/core/scans/scanSchema';
 import { addPage } from '@/core/text/textDocument';
@@ -44,7 +44,7 @@ export function usePhotoSaver(): PhotoSaver {
 
   return {
     async savePhotoScan(kind, photoUri) {
-      const identity = { id: createId(), createdAt: new Date().toISOString() };
+      const identity = createScanIdentity(createId());
       const imagePath = await importPhoto(identity.id, photoUri);
       const scan = createPhotoScan(identity, { kind, imagePath, currency: coinCurrency });
       scanRepository.createScan(scan).catch(reportError);

@@ -1,5 +1,5 @@
 import type { ScannedCode } from '@/core/codes/codePayload';
-import { createBlankTextScan, createCodeScan, type ScanIdentity } from '@/core/scans/newScan';
+import { createBlankTextScan, createCodeScan, createScanIdentity } from '@/core/scans/newScan';
 import type { CodeScan, ProductScan, Scan, TextScan } from '@/core/scans/scanSchema';
 import { appendText } from '@/core/text/textDocument';
 import { useDependencies } from '@/providers/DependenciesProvider';
@@ -15,10 +15,6 @@ export function useScanCreator(): ScanCreator {
   const { scanRepository, createId } = useDependencies();
   const reportError = useErrorReporter();
 
-  function createIdentity(): ScanIdentity {
-    return { id: createId(), createdAt: new Date().toISOString() };
-  }
-
   function storeScan<NewScan extends Scan>(scan: NewScan, secret?: string): NewScan {
     scanRepository.createScan(scan, secret).catch(reportError);
     return scan;
@@ -26,9 +22,10 @@ export function useScanCreator(): ScanCreator {
 
   return {
     saveCode(code) {
-      const scan = createCodeScan(createIdentity(), code);
+      const scan = createCodeScan(createScanIdentity(createId()), code);
       return storeScan(scan, scan.code.hasSecret ? code.raw : undefined);
     },
-    saveText: (text) => storeScan(appendText(createBlankTextScan(createIdentity()), text)),
+    saveText: (text) =>
+      storeScan(appendText(createBlankTextScan(createScanIdentity(createId())), text)),
   };
 }

@@ -13,6 +13,10 @@ export type PhotoScanKind = PhotoScan['kind'];
 
 type CommonFields = Omit<CodeScan, 'kind' | 'code'>;
 
+export function createScanIdentity(id: string): ScanIdentity {
+  return { id, createdAt: new Date().toISOString() };
+}
+
 function createCommonFields({ id, createdAt }: ScanIdentity): CommonFields {
   return {
     id,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getCodeKind } from '../codes/codeKind';
 import { parseCodePayload } from '../codes/parseCodePayload';
+import { countCoins } from '../coins/coinCount';
 import { listLowestTotals } from '../offers/lowestTotals';
 import { getShownOffers } from '../offers/scanOffers';
 import type { Scan } from './scanSchema';
@@ -49,7 +50,7 @@ function summariseKindFields(scan: Scan): Partial<ScanSummary> {
     case 'text':
       return { targetLang: scan.translation?.targetLang, hasPdf: scan.pdfPath !== null };
     case 'coins':
-      return { coinCount: scan.lines.reduce((sum, line) => sum + line.count, 0) };
+      return { coinCount: countCoins(scan) };
   }
 }
 

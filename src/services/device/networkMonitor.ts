@@ -15,7 +15,9 @@ export const nativeNetworkMonitor: NetworkMonitor = {
 
     const subscription = addNetworkStateListener(reportState);
     getNetworkStateAsync().then(
-      (initialState) => hasReportedState || reportState(initialState),
+      (initialState) => {
+        if (!hasReportedState) reportState(initialState);
+      },
       // The state stays "online", and a request reports its own connection failure.
       () => {},
     );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, sizes, spacing } from '@/ui/theme';
+import { contentColumn, createStylesHook, spacing } from '@/ui/theme';
 
 import { ButtonRow, type ButtonRowProps } from './ButtonRow';
 
@@ -31,9 +31,7 @@ export function ActionBar({ onHeightChange, ...buttons }: ActionBarProps): React
 const useStyles = createStylesHook((palette) => ({
   bar: { borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.surface },
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

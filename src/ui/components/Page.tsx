@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/ui/theme';
+import { contentColumn, spacing } from '@/ui/theme';
 
 import { ActionBar } from './ActionBar';
 import type { ButtonRowProps } from './ButtonRow';
@@ -45,9 +45,7 @@ export function Page({ actions, scrollRef, children }: PropsWithChildren<PagePro
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -1,11 +1,9 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ActivityIndicator, View, type DimensionValue } from 'react-native';
+import { type ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
 
-import { createStylesHook, durations, radii, sizes, spacing, usePalette } from '@/ui/theme';
+import { createStylesHook, radii, sizes, spacing } from '@/ui/theme';
 
 import { Panel } from './Panel';
-import { Typography } from './Typography';
-import { useAnnouncement } from './useAnnouncement';
 
 export function SkeletonBlock({
   width,
@@ -49,47 +47,9 @@ export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
-export function ProgressLine({ message }: { message: string }): ReactElement {
-  const styles = useStyles();
-  const palette = usePalette();
-  useAnnouncement(message);
-  return (
-    <View style={styles.progressLine}>
-      <ActivityIndicator aria-hidden color={palette.textSecondary} />
-      <Typography variant="secondary" color="textSecondary" style={styles.progressText}>
-        {message}
-      </Typography>
-    </View>
-  );
-}
-
-/** Says what is happening above skeletons. It appears after a delay, so a fast result has no flicker. */
-export function LoadingState({
-  message,
-  children,
-}: PropsWithChildren<{ message: string }>): ReactElement | null {
-  const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), durations.loadingDelay);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isVisible) return null;
-  return (
-    <View style={styles.loading}>
-      <ProgressLine message={message} />
-      {children}
-    </View>
-  );
-}
-
 const useStyles = createStylesHook((palette) => ({
   block: { borderRadius: radii.control, backgroundColor: palette.divider },
   lines: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   rowText: { flex: 1, gap: spacing.sm },
-  loading: { gap: spacing.md },
-  progressLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  progressText: { flexShrink: 1 },
 }));

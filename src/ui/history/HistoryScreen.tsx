@@ -13,7 +13,7 @@ import { useErrorReporter } from '@/providers/errorReporter';
 import { CodeSheet } from '@/ui/code/CodeSheet';
 import { useToast } from '@/ui/components/ToastProvider';
 import { openScan } from '@/ui/navigation';
-import { sizes, spacing } from '@/ui/theme';
+import { contentColumn, spacing } from '@/ui/theme';
 
 import { DayHeading } from './DayHeading';
 import { HistoryEmptyState } from './HistoryEmptyState';
@@ -100,5 +100,5 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  screen: { flex: 1, ...contentColumn },
 });

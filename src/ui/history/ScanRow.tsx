@@ -30,7 +30,9 @@ export function ScanRow({ summary, onOpen, onDelete }: ScanRowProps): ReactEleme
     <Touchable
       aria-label={[title, details, favourite && t('history.favourite')].filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
-      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === 'delete') onDelete();
+      }}
       onPress={onOpen}
       style={styles.row}
     >

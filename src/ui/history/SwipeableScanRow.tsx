@@ -75,7 +75,9 @@ function SwipeableContent({ summary, onOpen, onDelete }: SwipeableScanRowProps):
     >
       <ScanRow
         summary={summary}
-        onOpen={() => isRevealed || onOpen(summary)}
+        onOpen={() => {
+          if (!isRevealed) onOpen(summary);
+        }}
         onDelete={() => onDelete(summary)}
       />
     </Swipeable>

@@ -6,9 +6,10 @@ import { findCachedOffers, type ScanWithOffers } from '@/core/offers/scanOffers'
 import type { RequestState } from '@/hooks/useServiceRequest';
 import { useFormatters } from '@/i18n/useFormatters';
 import { FailureNotice } from '@/ui/components/FailureNotice';
+import { LoadingState } from '@/ui/components/LoadingState';
 import { Notice } from '@/ui/components/Notice';
 import { Section } from '@/ui/components/Section';
-import { LoadingState, SkeletonRows } from '@/ui/components/Skeleton';
+import { SkeletonRows } from '@/ui/components/Skeleton';
 import { Typography } from '@/ui/components/Typography';
 
 import { OfferList } from './OfferList';

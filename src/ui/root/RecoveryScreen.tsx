@@ -7,7 +7,7 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/ui/components/Button';
 import { StatusMessage } from '@/ui/components/StatusMessage';
-import { createStylesHook, sizes, spacing } from '@/ui/theme';
+import { contentColumn, createStylesHook, spacing } from '@/ui/theme';
 
 /** Replaces the root layout after a rendering error, so it uses none of that layout's providers. */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
@@ -32,9 +32,7 @@ const useStyles = createStylesHook((palette) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
     paddingVertical: 2 * spacing.xxl,
   },

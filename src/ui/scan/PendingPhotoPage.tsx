@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { PhotoScan } from '@/core/scans/newScan';
 import type { RequestState } from '@/hooks/useServiceRequest';
+import { LoadingState } from '@/ui/components/LoadingState';
 import { Page } from '@/ui/components/Page';
-import { LoadingState } from '@/ui/components/Skeleton';
 import { StatusMessage } from '@/ui/components/StatusMessage';
 import { describeServiceFailure } from '@/ui/failureMessages';
 import { openRetake } from '@/ui/navigation';

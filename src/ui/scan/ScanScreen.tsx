@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Scan } from '@/core/scans/scanSchema';
 import { useEmptyScanCleanup } from '@/hooks/useEmptyScanCleanup';
-import { CodeResult } from '@/ui/code/CodeSheet';
+import { CodeResult } from '@/ui/code/CodeResult';
 import { CoinScreen } from '@/ui/coins/CoinScreen';
 import { Page } from '@/ui/components/Page';
 import { ProductScreen } from '@/ui/product/ProductScreen';

@@ -11,8 +11,8 @@ import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useIsAppVisible } from '@/hooks/useIsAppVisible';
 import type { CameraHandlers } from '@/hooks/useLiveDetection';
 import type { ButtonProps } from '@/ui/components/Button';
+import { ProgressLine } from '@/ui/components/LoadingState';
 import { OverlayButton } from '@/ui/components/OverlayButton';
-import { ProgressLine } from '@/ui/components/Skeleton';
 import { useSystemActions } from '@/ui/components/useSystemActions';
 import { PaletteContext, cameraPalette, spacing } from '@/ui/theme';
 

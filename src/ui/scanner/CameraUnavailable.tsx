@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/ui/components/Button';
 import { StatusMessage } from '@/ui/components/StatusMessage';
-import { sizes, spacing } from '@/ui/theme';
+import { contentColumn, spacing } from '@/ui/theme';
 
 interface CameraUnavailableProps {
   reason: 'undetermined' | 'denied' | 'failed';
@@ -49,9 +49,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    ...contentColumn,
     padding: spacing.lg,
   },
 });

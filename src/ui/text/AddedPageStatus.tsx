@@ -7,8 +7,8 @@ import { removePage } from '@/core/text/textDocument';
 import { useScanUpdater } from '@/hooks/useScan';
 import type { RequestState } from '@/hooks/useServiceRequest';
 import { FailureNotice } from '@/ui/components/FailureNotice';
+import { ProgressLine } from '@/ui/components/LoadingState';
 import { Notice } from '@/ui/components/Notice';
-import { ProgressLine } from '@/ui/components/Skeleton';
 
 /** The state of a page that was added to the document and has not given any text. */
 export function AddedPageStatus({

@@ -5,9 +5,9 @@ import { listTranslationTargets } from '@/core/text/translationTargets';
 import { useLanguagePairs } from '@/hooks/useLanguagePairs';
 import { getLanguageName } from '@/i18n/languageNames';
 import { FailureNotice } from '@/ui/components/FailureNotice';
+import { ProgressLine } from '@/ui/components/LoadingState';
 import { Notice } from '@/ui/components/Notice';
 import { OptionSheet } from '@/ui/components/OptionSheet';
-import { ProgressLine } from '@/ui/components/Skeleton';
 import { describeServiceFailure } from '@/ui/failureMessages';
 
 interface TargetLanguageSheetProps {

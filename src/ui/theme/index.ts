@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './layoutStyles';
 export * from './metrics';
 export * from './palette';
 export * from './typography';

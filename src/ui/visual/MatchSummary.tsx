@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
@@ -18,41 +20,41 @@ import { Icon } from '@/ui/components/Icon';
 import { Typography } from '@/ui/components/Typography';
 import { useAnnouncement } from '@/ui/components/useAnnouncement';
 import { openScan } from '@/ui/navigation';
-import { spacing } from '@/ui/theme';
+import { type ColorName, spacing } from '@/ui/theme';
 
 /** Below this, the match is shown as uncertain. */
 const HIGH_CONFIDENCE = 0.7;
 
-function MatchOrigin({ scan: { match, typedLabel } }: { scan: VisualScan }): ReactElement {
-  const { t } = useTranslation();
+interface Origin {
+  icon: LucideIcon;
+  color: ColorName;
+  text: string;
+}
 
-  function renderOrigin(icon: ReactElement, text: string): ReactElement {
-    return (
-      <View style={styles.origin}>
-        {icon}
-        <Typography variant="secondary" color="textSecondary">
-          {text}
-        </Typography>
-      </View>
-    );
-  }
-
+/** Says where the item's name comes from. The confidence belongs to the top candidate only. */
+function describeOrigin(t: TFunction, { match, typedLabel }: VisualScan): Origin {
   if (match === null || typedLabel !== null) {
-    return renderOrigin(
-      <Icon icon={Search} size={18} color="textSecondary" />,
-      t('visual.typedByUser'),
-    );
+    return { icon: Search, color: 'textSecondary', text: t('visual.typedByUser') };
   }
-  const confirmedIcon = <Icon icon={CircleCheck} size={18} color="success" />;
-  // The confidence belongs to the first answer only.
-  if (match.selectedIndex > 0) return renderOrigin(confirmedIcon, t('visual.chosenByUser'));
-  return renderOrigin(
-    match.confidence < HIGH_CONFIDENCE ? (
-      <Icon icon={CircleHelp} size={18} color="warning" />
-    ) : (
-      confirmedIcon
-    ),
-    t('visual.confidence', { percent: Math.round(match.confidence * 100) }),
+  if (match.selectedIndex > 0) {
+    return { icon: CircleCheck, color: 'success', text: t('visual.chosenByUser') };
+  }
+  const text = t('visual.confidence', { percent: Math.round(match.confidence * 100) });
+  return match.confidence < HIGH_CONFIDENCE
+    ? { icon: CircleHelp, color: 'warning', text }
+    : { icon: CircleCheck, color: 'success', text };
+}
+
+function MatchOrigin({ scan }: { scan: VisualScan }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, color, text } = describeOrigin(t, scan);
+  return (
+    <View style={styles.origin}>
+      <Icon icon={icon} size={18} color={color} />
+      <Typography variant="secondary" color="textSecondary">
+        {text}
+      </Typography>
+    </View>
   );
 }
 

@@ -19,7 +19,7 @@ import { StaleBanner, UpdateCaption } from '@/ui/offers/CacheStatusViews';
 import { NameSearch } from '@/ui/offers/NameSearch';
 import { OfferSection } from '@/ui/offers/OfferSection';
 import { useCacheStatus } from '@/ui/offers/useCacheStatus';
-import { useOfferShareText } from '@/ui/offers/useOfferRanking';
+import { useOfferShareText } from '@/ui/offers/useOfferShareText';
 import { PhotoBanner } from '@/ui/photo/PhotoBanner';
 import { PendingPhotoPage } from '@/ui/scan/PendingPhotoPage';
 import { ResultHeader } from '@/ui/scan/ResultHeader';

@@ -20,7 +20,7 @@ it.each([
   ['accents in the title', 'Crème brûlée', 'creme brulee'],
   ['accents in the query', 'Ile de Re', 'île ré'],
   ['letters without a decomposition', 'Łódź Straße', 'lodz strasse'],
-  ['apostrophes', 'Ben’s 7 grain', "ben's"],
+  ['the style of an apostrophe', 'I’m at the gate', "i'm"],
   ['word order', 'Oat drink', 'drink oat'],
   ['a missing letter', 'Dark chocolate', 'choclate'],
   ['two swapped letters in a short word', 'Rye bread', 'braed'],
