@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface ScannedCode {
   /** A name of expo-camera's `BarcodeType`, or `manual` for a barcode that the user typed. */
   symbology: string;
@@ -24,19 +26,19 @@ export interface UrlPayload extends Link {
   payloadType: 'url';
 }
 
-export type WifiSecurity = 'WPA' | 'WEP' | 'nopass';
-
-export interface WifiPayload {
-  payloadType: 'wifi';
-  ssid: string;
-  security: WifiSecurity;
-  password: string | null;
-  hidden: boolean;
-  isWpa3: boolean;
+export const wifiPayloadSchema = z.object({
+  payloadType: z.literal('wifi'),
+  ssid: z.string().min(1),
+  security: z.enum(['WPA', 'WEP', 'nopass']),
+  password: z.string().nullable(),
+  hidden: z.boolean(),
+  isWpa3: z.boolean(),
   /** An 802.1X network, which a password alone cannot join. */
-  isEnterprise: boolean;
-  identity: string | null;
-}
+  isEnterprise: z.boolean(),
+  identity: z.string().nullable(),
+});
+export type WifiPayload = z.infer<typeof wifiPayloadSchema>;
+export type WifiSecurity = WifiPayload['security'];
 
 /** The `Link` fields are present only for a GS1 Digital Link. */
 export interface ProductPayload extends Partial<Link> {

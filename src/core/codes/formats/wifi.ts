@@ -1,4 +1,4 @@
-import type { WifiPayload, WifiSecurity } from '../codePayload';
+import { type WifiPayload, wifiPayloadSchema, type WifiSecurity } from '../codePayload';
 import {
   escapeFieldValue,
   getEscapedFieldValue,
@@ -38,8 +38,7 @@ function containsPasswordField(fields: readonly KeyValueField[], key: string): b
 /** Parses the part of a code after `WIFI:`. Returns null if it has no usable SSID. */
 export function parseWifi(body: string): WifiPayload | null {
   const fields = splitFields(body);
-  const ssid = readText(fields, 'S');
-  if (ssid === null || ['S', 'I'].some((key) => containsPasswordField(fields, key))) return null;
+  if (['S', 'I'].some((key) => containsPasswordField(fields, key))) return null;
 
   const networkType = getFieldValue(fields, 'T')?.trim().toUpperCase() ?? '';
   const password = readText(fields, 'P');
@@ -48,19 +47,20 @@ export function parseWifi(body: string): WifiPayload | null {
   const isEnterprise = security === 'WPA' && (networkType.includes('EAP') || hasEapMethod);
   // Bit 0 of the hexadecimal R field disables the fallback from WPA3 to WPA2.
   const requiresWpa3 = Number.parseInt(getFieldValue(fields, 'R') ?? '0', 16) % 2 === 1;
-  return {
+  const result = wifiPayloadSchema.safeParse({
     payloadType: 'wifi',
-    ssid,
+    ssid: readText(fields, 'S'),
     security,
     password: security === 'nopass' ? null : password,
     hidden: /^(?:true|1|yes)$/i.test(getFieldValue(fields, 'H')?.trim() ?? ''),
     isWpa3: security === 'WPA' && (/^(?:SAE|WPA3)/.test(networkType) || requiresWpa3),
     isEnterprise,
     identity: isEnterprise ? readText(fields, 'I') : null,
-  };
+  });
+  return result.data ?? null;
 }
 
-/** Tests whether the Wi-Fi code `raw` has any value besides its type, SSID and hidden flag. */
+/** Tests whether the Wi-Fi code `raw` has a value other than its type, SSID and hidden flag. */
 export function hasWifiCredentials(raw: string): boolean {
   return splitFields(raw.replace(/^\s*WIFI:/i, '')).some(
     ({ key, escapedValue }) =>
