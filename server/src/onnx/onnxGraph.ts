@@ -17,36 +17,37 @@ const OPSET_VERSION = 17n;
 /** The name of a tensor in the graph. */
 export type Value = string;
 
-type TensorData = Float32Array | Int8Array | Int32Array | BigInt64Array;
+type TensorData = Float32Array | Int8Array | Uint8Array | Int32Array | BigInt64Array;
 
 function getDataType(data: TensorData): DataType {
   if (data instanceof Float32Array) return DataType.FLOAT;
   if (data instanceof Int8Array) return DataType.INT8;
+  if (data instanceof Uint8Array) return DataType.UINT8;
   return data instanceof Int32Array ? DataType.INT32 : DataType.INT64;
 }
 
-function describeFloatTensor(name: Value): ValueInfoProto {
-  const type = { value: { case: 'tensorType', value: { elemType: DataType.FLOAT } } } as const;
+function describeTensor(name: Value, elemType: DataType): ValueInfoProto {
+  const type = { value: { case: 'tensorType', value: { elemType } } } as const;
   return create(ValueInfoProtoSchema, { name, type });
 }
 
-/** Builds an ONNX model whose inputs and outputs are float tensors. */
+/** Builds an ONNX model. */
 export class OnnxGraph {
   private readonly nodes: NodeProto[] = [];
   private readonly constants: TensorProto[] = [];
-  private readonly inputs: Value[] = [];
-  private readonly outputs: Value[] = [];
+  private readonly inputs: ValueInfoProto[] = [];
+  private readonly outputs: ValueInfoProto[] = [];
 
-  addInput(name: string): Value {
-    this.inputs.push(name);
+  addInput(name: string, dataType = DataType.FLOAT): Value {
+    this.inputs.push(describeTensor(name, dataType));
     return name;
   }
 
-  addOutput(name: string, value: Value): void {
+  addOutput(name: string, value: Value, dataType = DataType.FLOAT): void {
     this.nodes.push(
       create(NodeProtoSchema, { opType: 'Identity', input: [value], output: [name] }),
     );
-    this.outputs.push(name);
+    this.outputs.push(describeTensor(name, dataType));
   }
 
   addConstant(data: TensorData, dims: number[] = [data.length]): Value {
@@ -91,7 +92,7 @@ export class OnnxGraph {
 
   /** Omits the nodes that no output depends on, since ONNX Runtime would execute them. */
   serialise(): Uint8Array {
-    const usedValues = new Set(this.outputs);
+    const usedValues = new Set(this.outputs.map(({ name }) => name));
     const isUsed = ({ output }: NodeProto): boolean => usedValues.has(output[0]!);
     for (const node of this.nodes.toReversed()) {
       if (isUsed(node)) node.input.forEach((value) => usedValues.add(value));
@@ -103,8 +104,8 @@ export class OnnxGraph {
         name: 'graph',
         node: this.nodes.filter(isUsed),
         initializer: this.constants.filter(({ name }) => usedValues.has(name)),
-        input: this.inputs.map(describeFloatTensor),
-        output: this.outputs.map(describeFloatTensor),
+        input: this.inputs,
+        output: this.outputs,
       },
     });
     return toBinary(ModelProtoSchema, model);

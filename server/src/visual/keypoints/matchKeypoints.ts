@@ -1,8 +1,6 @@
-import { findMaxIndex } from '../../math/statistics';
-import { listRows, multiplyMatrices, type Matrix } from '../matrix';
 import type { Keypoints } from './detectKeypoints';
+import { findNearestDescriptors, unpackBits } from './findNearestDescriptors';
 
-const DESCRIPTOR_BIT_COUNT = 256;
 const MAX_HAMMING_DISTANCE = 64;
 const MAX_MATCH_COUNT = 400;
 const MAX_HYPOTHESIS_COUNT = 120;
@@ -23,32 +21,26 @@ export interface Match {
   sine: number;
 }
 
-/** Keypoints with descriptor bits of ±1, so that a matrix product gives all Hamming distances. */
 export interface ExpandedKeypoints {
   geometry: Float32Array;
-  bits: Matrix;
+  bits: Uint8Array;
 }
 
 export function expandKeypoints({ geometry, descriptors }: Keypoints): ExpandedKeypoints {
-  const values = new Float32Array(descriptors.length * 8);
-  for (let bit = 0; bit < values.length; bit += 1) {
-    values[bit] = ((descriptors[bit >> 3]! >> (bit & 7)) & 1) * 2 - 1;
-  }
-  const rowCount = values.length / DESCRIPTOR_BIT_COUNT;
-  return { geometry, bits: { values, rowCount, columnCount: DESCRIPTOR_BIT_COUNT } };
+  return { geometry, bits: unpackBits(descriptors) };
 }
 
 /** Pairs each keypoint of the photo with the nearest of the pack, the closest pairs first. */
 async function pairKeypoints(photo: ExpandedKeypoints, pack: ExpandedKeypoints): Promise<Match[]> {
-  if (photo.bits.rowCount === 0 || pack.bits.rowCount === 0) return [];
-  const products = await multiplyMatrices(photo.bits, pack.bits, { transposeRight: true });
-  return listRows(products)
-    .map((row, photoIndex) => {
-      const packIndex = findMaxIndex(row);
-      return { photoIndex, packIndex, distance: (DESCRIPTOR_BIT_COUNT - row[packIndex]!) / 2 };
-    })
-    .filter(({ distance }) => distance <= MAX_HAMMING_DISTANCE)
-    .sort((left, right) => left.distance - right.distance)
+  const nearestDescriptors = await findNearestDescriptors(photo.bits, pack.bits);
+  return nearestDescriptors
+    .map(({ index, hammingDistance }, photoIndex) => ({
+      photoIndex,
+      packIndex: index,
+      hammingDistance,
+    }))
+    .filter(({ hammingDistance }) => hammingDistance <= MAX_HAMMING_DISTANCE)
+    .sort((left, right) => left.hammingDistance - right.hammingDistance)
     .slice(0, MAX_MATCH_COUNT)
     .map(({ photoIndex, packIndex }) => {
       const [photoX, photoY, photoSize, photoAngle] = photo.geometry.subarray(photoIndex * 4);
