@@ -1,15 +1,17 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { pathToFileURL } from 'node:url';
 
 import { SERVER_DEADLINE_MS } from '@siskin/contract';
 import type { Logger } from 'pino';
 import { kQueueOptions, Tinypool } from 'tinypool';
 
+import { clamp } from '../math/statistics';
 import { RequestError } from '../requestError';
 import { FollowUpFirstQueue, type QueueOptions } from './followUpFirstQueue';
 import { TaskCancellation } from './taskCancellation';
 import type { WorkerPool } from './workerPool';
-import type { TaskRequest, TaskResponse, WarmUpPlan } from './workerProtocol';
+import type { TaskRequest, TaskResponse, WarmUpPlan, WorkerOptions } from './workerProtocol';
 
 const WORKER_MODULE_URL = new URL('./workerProcess.ts', import.meta.url);
 const TSX_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx'));
@@ -19,6 +21,8 @@ export const QUEUED_TASKS_PER_WORKER = 4;
 /** A replacement must load every model again, so only a step longer than a request is killed. */
 const DEFAULT_CANCELLATION_GRACE_MS = SERVER_DEADLINE_MS;
 const RESTART_DELAY_MS = 2_000;
+/** The models are small, so each further thread gains less and costs more CPU time. */
+const MAX_ONNX_THREAD_COUNT = 4;
 
 interface ProcessPoolOptions {
   workerCount: number;
@@ -43,12 +47,14 @@ export function createProcessPool({
   logger,
   cancellationGraceMs = DEFAULT_CANCELLATION_GRACE_MS,
 }: ProcessPoolOptions): ProcessPool {
+  const coresPerWorker = Math.floor(availableParallelism() / workerCount);
+  const onnxThreadCount = clamp(coresPerWorker, 1, MAX_ONNX_THREAD_COUNT);
   const pool = new Tinypool({
     runtime: 'child_process',
     serialization: 'advanced',
     filename: WORKER_MODULE_URL.href,
     execArgv: ['--expose-gc', '--import', TSX_LOADER_URL.href],
-    argv: [JSON.stringify(warmUpPlan)],
+    argv: [JSON.stringify({ warmUpPlan, onnxThreadCount } satisfies WorkerOptions)],
     env: process.env as Record<string, string>,
     minThreads: workerCount,
     maxThreads: workerCount,

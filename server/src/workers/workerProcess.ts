@@ -7,6 +7,7 @@ import { pino } from 'pino';
 import sharp from 'sharp';
 
 import { redactError } from '../logger';
+import { setOnnxThreadCount } from '../onnx/loadOnnxRuntime';
 import { RequestError } from '../requestError';
 import type { WorkerTask } from './workerPool';
 import {
@@ -15,6 +16,7 @@ import {
   type TaskResponse,
   type TaskStartedMessage,
   type WarmUpPlan,
+  type WorkerOptions,
 } from './workerProtocol';
 
 interface TaskModule {
@@ -78,6 +80,8 @@ async function checkCancellation(): Promise<void> {
 process.on('uncaughtException', handleUncaughtError).on('unhandledRejection', handleUncaughtError);
 bindLifetimeToServer();
 lowerPriority();
+const { warmUpPlan, onnxThreadCount }: WorkerOptions = JSON.parse(process.argv[2] ?? '');
+setOnnxThreadCount(onnxThreadCount);
 sharp.concurrency(1);
 sharp.cache(false);
 // V8 does not see the native memory that dead tensors hold, and so collects them too rarely.
@@ -87,7 +91,7 @@ process.on('message', (message) => {
 });
 
 // Tinypool gives a replacement worker no task until this module has been evaluated.
-const warmUpFailures = await warmUpModules(JSON.parse(process.argv[2] ?? ''));
+const warmUpFailures = await warmUpModules(warmUpPlan);
 
 export function listWarmUpFailures(): string[] {
   return warmUpFailures;

@@ -1,10 +1,15 @@
 import type { ErrorCode } from '@siskin/contract';
 
-/** Passed to each worker process as its only argument, in JSON. */
 export interface WarmUpPlan {
   /** The task modules whose `warmUp` export runs when a worker starts. */
   moduleUrls: string[];
   modelDirectory: string;
+}
+
+/** Passed to each worker process as its only argument, in JSON. */
+export interface WorkerOptions {
+  warmUpPlan: WarmUpPlan;
+  onnxThreadCount: number;
 }
 
 export interface TaskRequest {
