@@ -6,11 +6,15 @@ import { fileURLToPath } from 'node:url';
 import proxyAddr from 'proxy-addr';
 import { z } from 'zod';
 
+import { clamp } from './math/statistics';
+
 const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
 const DEFAULT_MODEL_DIRECTORY = fileURLToPath(new URL('../../models', import.meta.url));
 
 /** Every worker loads its own copy of the models, so the default does not grow with the cores. */
 const DEFAULT_WORKER_COUNT = Math.min(2, availableParallelism());
+/** The models are small, so each further thread gains less and costs more CPU time. */
+const MAX_DEFAULT_THREAD_COUNT = 4;
 
 // Variables that are already set take precedence over the file.
 if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
@@ -26,6 +30,8 @@ export interface ServerConfig {
   rateLimitPerMinute: number;
   offerMaxAgeDays: number;
   workerCount: number;
+  /** The threads that each worker uses for model inference. */
+  workerThreadCount: number;
   /** Whether workers load their models at start-up, or on first use. */
   warmUpWorkers: boolean;
   tls: { certificatePath: string; keyPath: string } | null;
@@ -72,6 +78,7 @@ const serverEnvironmentSchema = z
     RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1200),
     OFFER_MAX_AGE_DAYS: positiveIntegerSchema.default(14),
     WORKER_COUNT: positiveIntegerSchema.default(DEFAULT_WORKER_COUNT),
+    WORKER_THREAD_COUNT: positiveIntegerSchema.optional(),
     WARM_UP_WORKERS: z.stringbool('must be true or false').default(true),
     TLS_CERTIFICATE_FILE: filePathSchema.optional(),
     TLS_KEY_FILE: filePathSchema.optional(),
@@ -110,6 +117,7 @@ export function readModelDirectory(env: Environment): string {
 export function readServerConfig(env: Environment): ServerConfig {
   const variables = parseEnvironment(serverEnvironmentSchema, env);
   const { TLS_CERTIFICATE_FILE: certificatePath, TLS_KEY_FILE: keyPath } = variables;
+  const coresPerWorker = Math.floor(availableParallelism() / variables.WORKER_COUNT);
   return {
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
@@ -118,6 +126,8 @@ export function readServerConfig(env: Environment): ServerConfig {
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     offerMaxAgeDays: variables.OFFER_MAX_AGE_DAYS,
     workerCount: variables.WORKER_COUNT,
+    workerThreadCount:
+      variables.WORKER_THREAD_COUNT ?? clamp(coresPerWorker, 1, MAX_DEFAULT_THREAD_COUNT),
     warmUpWorkers: variables.WARM_UP_WORKERS,
     tls: certificatePath && keyPath ? { certificatePath, keyPath } : null,
     trustedProxies: variables.TRUSTED_PROXIES,

@@ -44,6 +44,7 @@ export async function createBackend(config: ServerConfig, logger: Logger): Promi
   const moduleUrls = config.warmUpWorkers ? TASK_MODULE_URLS : [];
   const pool = createProcessPool({
     workerCount,
+    onnxThreadCount: config.workerThreadCount,
     warmUpPlan: { moduleUrls, modelDirectory },
     logger,
   });

@@ -1,12 +1,10 @@
 import { createRequire } from 'node:module';
-import { availableParallelism } from 'node:os';
 import { pathToFileURL } from 'node:url';
 
 import { SERVER_DEADLINE_MS } from '@siskin/contract';
 import type { Logger } from 'pino';
 import { kQueueOptions, Tinypool } from 'tinypool';
 
-import { clamp } from '../math/statistics';
 import { RequestError } from '../requestError';
 import { FollowUpFirstQueue, type QueueOptions } from './followUpFirstQueue';
 import { TaskCancellation } from './taskCancellation';
@@ -21,11 +19,10 @@ export const QUEUED_TASKS_PER_WORKER = 4;
 /** A replacement must load every model again, so only a step longer than a request is killed. */
 const DEFAULT_CANCELLATION_GRACE_MS = SERVER_DEADLINE_MS;
 const RESTART_DELAY_MS = 2_000;
-/** The models are small, so each further thread gains less and costs more CPU time. */
-const MAX_ONNX_THREAD_COUNT = 4;
 
 interface ProcessPoolOptions {
   workerCount: number;
+  onnxThreadCount?: number;
   warmUpPlan: WarmUpPlan;
   logger: Logger;
   cancellationGraceMs?: number;
@@ -43,12 +40,11 @@ export interface ProcessPool extends WorkerPool {
  */
 export function createProcessPool({
   workerCount,
+  onnxThreadCount = 1,
   warmUpPlan,
   logger,
   cancellationGraceMs = DEFAULT_CANCELLATION_GRACE_MS,
 }: ProcessPoolOptions): ProcessPool {
-  const coresPerWorker = Math.floor(availableParallelism() / workerCount);
-  const onnxThreadCount = clamp(coresPerWorker, 1, MAX_ONNX_THREAD_COUNT);
   const pool = new Tinypool({
     runtime: 'child_process',
     serialization: 'advanced',

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { availableParallelism } from 'node:os';
 import { describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
@@ -26,6 +27,15 @@ describe('readServerConfig', () => {
     assert.deepEqual(config.trustedProxies, ['10.0.0.0/8', '::1']);
   });
 
+  it('gives each worker one thread when there are more workers than cores', () => {
+    const WORKER_COUNT = String(availableParallelism() + 1);
+    assert.equal(readServerConfig({ DATABASE_URL, WORKER_COUNT }).workerThreadCount, 1);
+  });
+
+  it('takes WORKER_THREAD_COUNT in place of the cores per worker', () => {
+    assert.equal(readServerConfig({ DATABASE_URL, WORKER_THREAD_COUNT: '6' }).workerThreadCount, 6);
+  });
+
   it('does not repeat the password of an invalid DATABASE_URL', () => {
     assert.throws(
       () => readServerConfig({ DATABASE_URL: 'mysql://user:secret@127.0.0.1/siskin' }),
@@ -39,6 +49,7 @@ describe('readServerConfig', () => {
     RATE_LIMIT_PER_MINUTE: '0',
     OFFER_MAX_AGE_DAYS: 'two weeks',
     WORKER_COUNT: '1.5',
+    WORKER_THREAD_COUNT: '0',
     TRUSTED_PROXIES: 'proxy.example.com',
     TLS_KEY_FILE: 'missing.pem',
     LOG_LEVEL: 'verbose',
