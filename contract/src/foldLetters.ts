@@ -12,9 +12,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** Such text needs no Unicode normalisation, which is the slow step. */
+const ASCII_WITHOUT_APOSTROPHE = /^[ -&(-~]*$/;
+
 /** Returns `text` in lower case, without accents, apostrophes and trademark signs. */
 export function foldLetters(text: string): string {
-  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase();
+  if (ASCII_WITHOUT_APOSTROPHE.test(text)) return text.toLowerCase();
   return text
     .replace(/['’´™®©]/g, '')
     .normalize('NFKD')

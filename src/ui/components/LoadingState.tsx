@@ -19,7 +19,7 @@ export function ProgressLine({ message }: { message: string }): ReactElement {
   );
 }
 
-/** Says what is happening above skeletons. It appears after a delay, so a fast result has no flicker. */
+/** Renders `message` above the skeletons in `children`, after a delay that prevents flicker. */
 export function LoadingState({
   message,
   children,

@@ -28,7 +28,7 @@ export function unpackBits(descriptors: Uint8Array): Uint8Array {
   return bits;
 }
 
-/** The candidates are signed because ONNX Runtime's fastest x86 kernel is unsigned × signed. */
+/** `candidates` is int8 because `MatMulInteger` is fastest on x86 for uint8 × int8. */
 function createSearchSession(): Promise<InferenceSession> {
   const graph = new OnnxGraph();
   const queries = graph.addInput('queries', DataType.UINT8);
