@@ -40,7 +40,7 @@ export function StatusMessage({
 const ICON_CIRCLE_SIZE = 72;
 
 const useStyles = createStylesHook((palette) => ({
-  container: { gap: spacing.sm, paddingTop: spacing.md },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.md },
   iconCircle: {
     width: ICON_CIRCLE_SIZE,
     height: ICON_CIRCLE_SIZE,
