@@ -84,6 +84,8 @@ export const test = appTest.extend<ScreenshotFixtures>({
 
     await provide(async (name, options) => {
       await page.addStyleTag({ content: PHONE_STYLES });
+      // The preview can miss a colour scheme change that occurs while a screen is mounting.
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
       for (const variant of selectedVariants) {
         const fontScale = Math.min(
           'fontScale' in variant ? variant.fontScale : 1,
